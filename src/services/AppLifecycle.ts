@@ -1,0 +1,5 @@
+import type {BehaviorSubject} from 'rxjs';
+
+export interface AppLifecycle {
+  readonly isForeground$: BehaviorSubject<boolean>;
+}

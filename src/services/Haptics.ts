@@ -1,0 +1,5 @@
+export type HapticPattern = 'confirmation' | 'shock' | 'alert';
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}
