@@ -6,6 +6,7 @@ import codeLog from './parts/codeLog.json';
 import codes from './parts/codes.json';
 import crrt from './parts/crrt.json';
 import debrief from './parts/debrief.json';
+import device from './parts/device.json';
 import drips from './parts/drips.json';
 import eventForms from './parts/eventForms.json';
 import handoff from './parts/handoff.json';
@@ -27,6 +28,7 @@ export const messages = {
   codes,
   crrt,
   debrief,
+  device,
   drips,
   eventForms,
   handoff,
