@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+import {Touchable} from './Touchable';
+import {Typography} from './Typography';
+
+export type Choice<Value> = {value: Value; label: string};
+
+export type ChoiceGroupProps<Value> = {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  choices: readonly Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+};
+
+/** A wrapping row of chips, of which one is selected. */
+export function ChoiceGroup<Value>({
+  label,
+  isLabelHidden = false,
+  choices,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>) {
+  return (
+    <View className="gap-2">
+      {!isLabelHidden && (
+        <Typography variant="labelLarge" color="muted">
+          {label}
+        </Typography>
+      )}
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="flex-row flex-wrap gap-2">
+        {choices.map(choice => {
+          const isSelected = choice.value === value;
+          return (
+            <Touchable
+              key={choice.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(choice.value)}
+              className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-button px-3 py-1 ${
+                isSelected ? 'bg-foreground' : 'bg-raised'
+              }`}>
+              <Typography
+                variant="titleMedium"
+                color={isSelected ? 'inverse' : 'foreground'}>
+                {choice.label}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import {View} from 'react-native';
+import {useColors} from '@hooks/useColors';
+import type {ColorName} from '@styles/tokens';
+
+type Props = {
+  /** From 0 to 1; other values are clamped. */
+  fraction: number;
+  color: ColorName;
+};
+
+/** Decorative: the same value always appears as text beside it. */
+export function ProgressTrack({fraction, color}: Props) {
+  const backgroundColor = useColors()[color];
+  const percent = 100 * Math.min(1, Math.max(0, fraction));
+  return (
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-raised">
+      <View
+        className="h-full rounded-full"
+        style={{width: `${percent}%`, backgroundColor}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {createRequiredContext} from '@hooks/createRequiredContext';
+import {RADII} from '@styles/tokens';
+
+type Toast = {message: string; action?: {label: string; onPress: () => void}};
+
+const [ToastContext, useShowToast] =
+  createRequiredContext<(toast: Toast) => void>('ToastContext');
+
+/** Returns a function that shows a short message, with an optional action such as Undo. */
+export {useShowToast};
+
+export function ToastProvider({children}: {children: ReactNode}) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.message}
+          visible
+          action={toast.action}
+          onDismiss={() => setToast(null)}
+          style={styles.snackbar}>
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+// The margin clears the tab bar and the bottom buttons of a screen.
+const styles = StyleSheet.create({
+  snackbar: {
+    marginBottom: 76,
+    marginHorizontal: 16,
+    borderRadius: RADII.button,
+  },
+});
