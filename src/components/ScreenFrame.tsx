@@ -1,8 +1,11 @@
-import type {ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const MIN_EDGE_PADDING = 8;
+
+/** False while a banner above the screen already clears the status bar. */
+export const HasTopInsetContext = createContext(true);
 
 type Props = {
   /** The tab bar already clears the home indicator. */
@@ -13,8 +16,9 @@ type Props = {
 /** The root of every screen: the background and the safe-area padding. */
 export function ScreenFrame({isInTabs = false, children}: Props) {
   const insets = useSafeAreaInsets();
+  const hasTopInset = useContext(HasTopInsetContext);
   const padding = {
-    paddingTop: Math.max(insets.top, MIN_EDGE_PADDING),
+    paddingTop: hasTopInset ? Math.max(insets.top, MIN_EDGE_PADDING) : 0,
     paddingBottom: isInTabs ? 0 : Math.max(insets.bottom, MIN_EDGE_PADDING),
     paddingLeft: insets.left,
     paddingRight: insets.right,

@@ -1,13 +1,16 @@
 import type {Observable} from 'rxjs';
 import {z} from 'zod';
 
+const criticalCareTabSchema = z.enum(['drips', 'crrt', 'reminders']);
+export type CriticalCareTab = z.infer<typeof criticalCareTabSchema>;
+
 /** The screen that an alert opens. */
 export const alertTargetSchema = z.discriminatedUnion('screen', [
   z.object({screen: z.literal('liveCode')}),
   z.object({
     screen: z.literal('criticalCare'),
     bedId: z.string(),
-    tab: z.enum(['drips', 'crrt', 'reminders']),
+    tab: criticalCareTabSchema,
   }),
 ]);
 export type AlertTarget = z.infer<typeof alertTargetSchema>;

@@ -1,0 +1,5 @@
+import {Subscription} from 'rxjs';
+
+export function connectWatch(_dependencies: object): Subscription {
+  return new Subscription();
+}
