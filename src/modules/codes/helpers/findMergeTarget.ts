@@ -1,0 +1,176 @@
+import {SECOND_MS} from '@helpers/timeUnits';
+import {findDrug} from '@modules/catalog/helpers/drugs';
+import type {EventContent} from '../eventContent';
+import type {CodeState, LogEvent, Mention} from '../types';
+import {getEventsSince} from './eventHistory';
+import {
+  getActiveMentions,
+  isCompletion,
+  isStateContent,
+  isVoided,
+} from './eventPredicates';
+import {isUncompletedOrder} from './getReviewReasons';
+
+const MERGE_WINDOW_MS = 90 * SECOND_MS;
+const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
+/** How long an order waits for its completion. */
+export const ORDER_WINDOW_MS = 150 * SECOND_MS;
+
+function getDistanceMs(event: LogEvent, mention: Mention): number {
+  return Math.abs(mention.occurredAt.epochMs - event.occurredAt.epochMs);
+}
+
+/** True if `event` is `drugId`, or a salt that a bare word such as "calcium" also names. */
+export function isSameDrug(
+  event: LogEvent,
+  drugId: string,
+  isSaltUnspecified = false,
+): boolean {
+  if (event.type !== 'drug') {
+    return false;
+  }
+  if (event.catalogId === drugId) {
+    return true;
+  }
+  const mergeGroup = findDrug(drugId)?.mergeGroup;
+  return (
+    mergeGroup !== undefined &&
+    mergeGroup === findDrug(event.catalogId)?.mergeGroup &&
+    (isSaltUnspecified ||
+      getActiveMentions(event).every(mention => mention.isSaltUnspecified))
+  );
+}
+
+/** "tibia" and "right tibia" are one site; "left tibia" and "right tibia" are two. */
+function isCompatibleSite(first: string | null, second: string | null) {
+  if (first === null || second === null) {
+    return true;
+  }
+  const [firstSite, secondSite] = [first.toLowerCase(), second.toLowerCase()];
+  return firstSite.includes(secondSite) || secondSite.includes(firstSite);
+}
+
+function isSameSubject(event: LogEvent, mention: Mention): boolean {
+  const {content} = mention;
+  switch (content.type) {
+    case 'drug':
+      return (
+        event.type === 'drug' &&
+        event.isInfusion === content.isInfusion &&
+        isSameDrug(event, content.catalogId, mention.isSaltUnspecified)
+      );
+    case 'shock':
+      return (
+        event.type === 'shock' &&
+        (event.isSynchronized === content.isSynchronized ||
+          // "Shock delivered" also completes a cardioversion.
+          (event.isSynchronized && mention.source === 'voice'))
+      );
+    case 'access':
+      return (
+        event.type === 'access' &&
+        event.catalogId === content.catalogId &&
+        isCompatibleSite(event.site, content.site)
+      );
+    case 'airway':
+    case 'fluid':
+      return (
+        event.type === content.type && event.catalogId === content.catalogId
+      );
+    case 'diagnostic':
+    case 'procedure':
+      return (
+        event.type === content.type &&
+        event.label === content.label &&
+        isUncompletedOrder(event, getActiveMentions(event))
+      );
+    default:
+      return false;
+  }
+}
+
+function isWithinWindow(event: LogEvent, mention: Mention, state: CodeState) {
+  const distanceMs = getDistanceMs(event, mention);
+  const isShock = event.type === 'shock';
+  if (distanceMs <= (isShock ? SHOCK_MERGE_WINDOW_MS : MERGE_WINDOW_MS)) {
+    return true;
+  }
+  const orderedAtMs = event.occurredAt.epochMs;
+  // A shock after the next rhythm check is the next cycle's shock.
+  const isNextCycle =
+    isShock &&
+    [state.rhythmEvent, state.compressionsEvent].some(
+      check =>
+        check &&
+        (check.type === 'rhythm' || check.isPulseCheck) &&
+        check.occurredAt.epochMs > orderedAtMs + SHOCK_MERGE_WINDOW_MS,
+    );
+  return (
+    distanceMs <= ORDER_WINDOW_MS &&
+    orderedAtMs <= mention.occurredAt.epochMs &&
+    isCompletion(mention) &&
+    isUncompletedOrder(event, getActiveMentions(event)) &&
+    !isNextCycle
+  );
+}
+
+function findRepeatedState(state: CodeState, content: EventContent) {
+  const {rhythmEvent, compressionsEvent} = state;
+  if (content.type === 'rhythm' && content.rhythm === rhythmEvent?.rhythm) {
+    return rhythmEvent;
+  }
+  if (
+    content.type === 'compressions' &&
+    content.action === compressionsEvent?.action
+  ) {
+    return compressionsEvent;
+  }
+  return content.type === 'rosc' ? state.roscEvent : null;
+}
+
+function findStateTarget(
+  state: CodeState,
+  mention: Mention,
+  clockSegment: number,
+) {
+  const event = findRepeatedState(state, mention.content);
+  // ROSC cannot begin twice, so its repeat merges for as long as it lasts.
+  if (event?.type === 'rosc') {
+    return state.hasArrestSignInRosc ? null : event;
+  }
+  return event?.clockSegment === clockSegment &&
+    getDistanceMs(event, mention) <= MERGE_WINDOW_MS
+    ? event
+    : null;
+}
+
+/**
+ * The nearest event that `mention` may be about, before `startsNewEvent` is
+ * applied. `state` is the state at the mention's time.
+ */
+export function findMergeTarget(
+  events: readonly LogEvent[],
+  state: CodeState,
+  mention: Mention,
+  clockSegment: number,
+): LogEvent | null {
+  if (isStateContent(mention.content)) {
+    return findStateTarget(state, mention, clockSegment);
+  }
+  const sinceMs = mention.occurredAt.epochMs - ORDER_WINDOW_MS;
+  return getEventsSince(events, clockSegment, sinceMs)
+    .filter(
+      event =>
+        !isVoided(event) &&
+        isSameSubject(event, mention) &&
+        isWithinWindow(event, mention, state),
+    )
+    .reduce<LogEvent | null>(
+      (nearest, event) =>
+        nearest &&
+        getDistanceMs(nearest, mention) < getDistanceMs(event, mention)
+          ? nearest
+          : event,
+      null,
+    );
+}
