@@ -52,7 +52,6 @@ const DEVICE_LIBRARIES = [
   'react-native-mmkv',
   'react-native-permissions',
   'react-native-share',
-  'react-native-watch-connectivity',
 ];
 
 const INDEX_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
