@@ -26,7 +26,7 @@ const IOS_IMAGES = [
     filePath: 'AppIcon.appiconset/AppIcon-dark.png',
     sizePx: 1024,
     background: 'transparent',
-    color: '#B39DFF',
+    color: '#B9A5FF',
   },
   {
     filePath: 'AppIcon.appiconset/AppIcon-tinted.png',

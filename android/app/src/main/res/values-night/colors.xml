@@ -1,4 +1,4 @@
 <resources>
-    <color name="accent">#B39DFF</color>
+    <color name="accent">#B9A5FF</color>
     <color name="window_background">#000000</color>
 </resources>

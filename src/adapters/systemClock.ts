@@ -1,0 +1,9 @@
+import type {Clock} from '@services/Clock';
+
+export const systemClock: Clock = {
+  getNowMs: () => Date.now(),
+  startTimer(delayMs, callback) {
+    const timerId = setTimeout(callback, Math.max(0, delayMs));
+    return () => clearTimeout(timerId);
+  },
+};
