@@ -14,6 +14,8 @@ const PHONES = {
   },
 };
 const START_TIME = '2027-01-10T03:12:08-05:00';
+/** react-native-web's own TouchableWithoutFeedback causes this React warning. */
+const IGNORED_WARNING = 'Accessing element.ref was removed';
 const ACTION_TIMEOUT_MS = 30_000;
 
 /** The actions of a user on `page`. The last match of a name wins, so a sheet wins over its screen. */
@@ -63,10 +65,14 @@ async function openPhone(
   const errors = [];
   const requestUrls = [];
   page.on('pageerror', error => errors.push(error.message));
-  page.on(
-    'console',
-    message => message.type() === 'error' && errors.push(message.text()),
-  );
+  page.on('console', message => {
+    if (
+      message.type() === 'error' &&
+      !message.text().includes(IGNORED_WARNING)
+    ) {
+      errors.push(message.text());
+    }
+  });
   context.on('request', request => requestUrls.push(request.url()));
 
   const session = await context.newCDPSession(page);

@@ -105,13 +105,18 @@ export function TextField<Values extends FieldValues, Output>({
 const INPUT_PADDING = {
   paddingLeft: 0,
   paddingRight: 0,
-  paddingTop: 2,
-  paddingBottom: 2,
+  paddingTop: 6,
+  paddingBottom: 6,
 };
 
 const styles = StyleSheet.create({
   underline: {display: 'none'},
-  input: {flex: 1, minWidth: 48, height: 0, backgroundColor: 'transparent'},
+  input: {
+    flex: 1,
+    minWidth: 48,
+    marginVertical: -6,
+    backgroundColor: 'transparent',
+  },
   content: {
     ...INPUT_PADDING,
     fontFamily: FONTS.semibold,

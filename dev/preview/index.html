@@ -1,0 +1,47 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Resuscribe</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: Inter-Regular;
+        src: url(/fonts/Inter-Regular.ttf);
+      }
+      @font-face {
+        font-family: Inter-Medium;
+        src: url(/fonts/Inter-Medium.ttf);
+      }
+      @font-face {
+        font-family: Inter-SemiBold;
+        src: url(/fonts/Inter-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: Inter-Bold;
+        src: url(/fonts/Inter-Bold.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        background: var(--color-background);
+      }
+      #root {
+        display: flex;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview/main.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

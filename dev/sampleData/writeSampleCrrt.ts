@@ -1,0 +1,4 @@
+import type {Stores} from '@app/createStores';
+import type {FakeClock} from '../fakes/createFakeClock';
+
+export function writeSampleCrrt(_stores: Stores, _clock: FakeClock) {}

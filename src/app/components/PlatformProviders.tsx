@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {ThemeProvider} from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {useThemeName} from '@hooks/useColors';
+import {PAPER_THEMES} from '@styles/themes';
+
+export function PlatformProviders({children}: {children: ReactNode}) {
+  const themeName = useThemeName();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider theme={PAPER_THEMES[themeName]}>
+            <StatusBar
+              barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'}
+            />
+            {children}
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

@@ -1,0 +1,28 @@
+import {Subscription} from 'rxjs';
+import {connectWatch} from '@modules/watch/observables/connectWatch';
+import type {Services} from '@services/Services';
+import {combineAlerts} from './alerts/combineAlerts';
+import {connectNotifications} from './alerts/connectNotifications';
+import {connectCodeFeedback} from './connectCodeFeedback';
+import type {Stores} from './createStores';
+
+/** Starts everything that runs regardless of the screen shown. */
+export function connectStores(
+  services: Services,
+  stores: Stores,
+): Subscription {
+  const {alertAnnouncer, bagStore, codeStore, crrtStore, reminderStore} =
+    stores;
+  const alerts$ = combineAlerts(codeStore.alerts$, [
+    bagStore.alerts$,
+    crrtStore.alerts$,
+    reminderStore.alerts$,
+  ]);
+
+  const subscription = new Subscription();
+  subscription.add(alertAnnouncer.connectAlerts(alerts$));
+  subscription.add(connectNotifications(services, alerts$));
+  subscription.add(connectCodeFeedback(services, codeStore));
+  subscription.add(connectWatch({...services, ...stores}));
+  return subscription;
+}

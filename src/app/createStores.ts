@@ -1,0 +1,36 @@
+import {createBagStore} from '@modules/bags/observables/createBagStore';
+import {createBedStore} from '@modules/beds/observables/createBedStore';
+import {createCodeStore} from '@modules/codes/observables/createCodeStore';
+import {createCrrtStore} from '@modules/crrt/observables/createCrrtStore';
+import {createDripPresetStore} from '@modules/drips/observables/createDripPresetStore';
+import {createReminderStore} from '@modules/reminders/observables/createReminderStore';
+import {createSettingsStore} from '@modules/settings/observables/createSettingsStore';
+import {createVoiceSession} from '@modules/voice/observables/createVoiceSession';
+import type {Services} from '@services/Services';
+import {createRepository} from '@storage/createRepository';
+import {createAlertAnnouncer} from './alerts/createAlertAnnouncer';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Loads the stored state. Nothing listens or fires until `connectStores`. */
+export function createStores(services: Services) {
+  const {clock, createId, storage} = services;
+  const repository = createRepository(storage, clock);
+  const settingsStore = createSettingsStore(repository);
+  const bedStore = createBedStore({repository, createId});
+  const common = {repository, clock, createId, settingsStore};
+  const bagStore = createBagStore({...common, bedStore});
+
+  return {
+    repository,
+    settingsStore,
+    codeStore: createCodeStore(common),
+    voiceSession: createVoiceSession(services),
+    bedStore,
+    bagStore,
+    dripPresetStore: createDripPresetStore({repository, createId}),
+    crrtStore: createCrrtStore({...common, bedStore, bagStore}),
+    reminderStore: createReminderStore({...common, bedStore}),
+    alertAnnouncer: createAlertAnnouncer(services),
+  };
+}
