@@ -1,7 +1,10 @@
-import {requireNativeModule} from 'expo';
-import type {WatchBridge} from '@services/WatchBridge';
-import {createWatchBridge, type WatchLinkModule} from './createWatchBridge';
+import {BehaviorSubject, NEVER} from 'rxjs';
+import type {WatchBridge, WatchLinkState} from '@services/WatchBridge';
 
 export function createDeviceWatchBridge(): WatchBridge {
-  return createWatchBridge(requireNativeModule<WatchLinkModule>('WatchLink'));
+  return {
+    linkState$: new BehaviorSubject<WatchLinkState>('notPaired'),
+    messages$: NEVER,
+    send: () => {},
+  };
 }
