@@ -5,6 +5,7 @@ import {formatClockTime, formatDay} from '@helpers/formatTimestamp';
 import {createTimestamp, type Timestamp} from '@helpers/timestamp';
 import {HOUR_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
+import type {Bed} from '@modules/beds/types';
 import type {Bag} from '../types';
 import {
   convertContainedMl,
@@ -55,6 +56,14 @@ export function describeBagRate(bag: Bag, weightKg: number | null): string {
   return rateMlH > 0
     ? formatMessage(messages.bags.pausedFrom, {rate})
     : messages.bags.paused;
+}
+
+/** `Bed 4 · Now 30 mL/h · 0.1 mcg/kg/min`: the subtitle of a sheet that changes the rate. */
+export function describeCurrentRate(bag: Bag, bed: Bed): string {
+  const rate = describeBagRate(bag, bed.weightKg);
+  return `${bed.label} · ${
+    bag.rateMlH > 0 ? formatMessage(messages.bags.currentRate, {rate}) : rate
+  }`;
 }
 
 /** `12 mL left`, or `4,200 mL collected`. */

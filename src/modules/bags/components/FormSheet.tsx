@@ -1,0 +1,54 @@
+import type {ReactNode} from 'react';
+import {
+  FormProvider,
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import {ActionButton} from '@components/ActionButton';
+import {SheetLayout} from '@components/sheet/SheetLayout';
+import {useSheet} from '@components/sheet/useSheet';
+import {messages} from '@locales/messages';
+
+type Props<Values extends FieldValues, Output> = {
+  form: UseFormReturn<Values, unknown, Output>;
+  title: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  submitLabel?: string;
+  onSubmit: (output: Output) => void;
+  children: ReactNode;
+};
+
+/** A sheet that provides `form`, submits it once, and asks before discarding its changes. */
+export function FormSheet<Values extends FieldValues, Output>({
+  form,
+  submitLabel = messages.common.save,
+  onSubmit,
+  children,
+  ...layoutProps
+}: Props<Values, Output>) {
+  const {closeSheet} = useSheet();
+  const {isDirty, isSubmitting, isSubmitSuccessful} = useFormState({
+    control: form.control,
+  });
+  const submitForm = form.handleSubmit(output => {
+    onSubmit(output);
+    closeSheet();
+  });
+
+  return (
+    <SheetLayout
+      hasUnsavedChanges={isDirty}
+      footer={
+        <ActionButton
+          isLarge
+          label={submitLabel}
+          onPress={isSubmitting || isSubmitSuccessful ? undefined : submitForm}
+        />
+      }
+      {...layoutProps}>
+      <FormProvider {...form}>{children}</FormProvider>
+    </SheetLayout>
+  );
+}
