@@ -10,3 +10,13 @@ jest.mock(
 );
 
 fc.configureGlobal({seed: 20270110});
+
+// react-native-modal calls a deprecated React Native API each time a sheet opens.
+const printWarning = console.warn;
+console.warn = (...parameters) => {
+  if (
+    !String(parameters[0]).startsWith('InteractionManager has been deprecated')
+  ) {
+    printWarning(...parameters);
+  }
+};
