@@ -67,7 +67,7 @@ export function createDeviceServices(): Services {
       permissions,
       platform,
     }),
-    storage: createMmkvStorage(createMMKV),
+    storage: createMmkvStorage(createMMKV, clock),
     watchBridge: createDeviceWatchBridge(),
   };
 }

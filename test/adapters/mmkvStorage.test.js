@@ -1,4 +1,5 @@
 import {createMmkvStorage} from '@adapters/createMmkvStorage';
+import {createFakeClock} from '../../dev/fakes/createFakeClock';
 
 test('recovers a damaged file instead of discarding it', () => {
   const createInstance = jest.fn();
@@ -31,4 +32,14 @@ test('throws when keys survive a clear', () => {
   const storage = createMmkvStorage(() => ({clearAll() {}, length: 3}));
 
   expect(() => storage.clear()).toThrow('3 keys');
+});
+
+test('compacts the file once after a series of removals', () => {
+  const clock = createFakeClock(0);
+  const trim = jest.fn();
+  const storage = createMmkvStorage(() => ({remove: () => true, trim}), clock);
+  ['code/1', 'code/1/event/1'].forEach(storage.remove);
+  clock.advance(60_000);
+
+  expect(trim).toHaveBeenCalledTimes(1);
 });
