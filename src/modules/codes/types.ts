@@ -110,7 +110,7 @@ const revisionSchema = z.object({
 });
 export type Revision = z.infer<typeof revisionSchema>;
 
-const eventFieldsSchema = z.object({
+export const eventFieldsSchema = z.object({
   /** Also the id of the first mention. */
   id: z.string(),
   codeId: z.string(),

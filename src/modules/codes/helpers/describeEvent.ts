@@ -16,6 +16,11 @@ function joinParts(parts: Part[], separator = ' '): string {
     .join(separator);
 }
 
+/** `92/54 mmHg`, but `94%` and `110/min`. */
+function formatReading(value: string, unit: string): string {
+  return joinParts([value, unit], /^[%/]/.test(unit) ? '' : ' ');
+}
+
 /**
  * One line: "Epinephrine 1 mg", "Shock 3 · 200 J", "IO, right tibia". Takes an
  * event, or the bare content of a mention or revision. ASCII exports pass their
@@ -50,7 +55,7 @@ export function describeEvent(
     case 'observation':
       return event.unit === null
         ? joinParts([label, event.value], ': ')
-        : joinParts([label, event.value, event.unit]);
+        : joinParts([label, formatReading(event.value, event.unit)]);
     case 'compressions':
       return event.isRearrest ? descriptions.rearrest : label;
     case 'voiceGap':

@@ -1,6 +1,12 @@
 import type {Timestamp} from '@helpers/timestamp';
 import {eventContentSchema, type EventContent} from '../eventContent';
-import type {EventFields, Mention, ReviewReason, StoredEvent} from '../types';
+import {
+  eventFieldsSchema,
+  type EventFields,
+  type Mention,
+  type ReviewReason,
+  type StoredEvent,
+} from '../types';
 import {getAmount, isDifferentAmount, isSameAmount} from './amounts';
 import {getActiveMentions, hasContent} from './eventPredicates';
 import {getReviewReasons} from './getReviewReasons';
@@ -133,8 +139,9 @@ export function applyEdit(
     hasChangedTime,
   };
   return resolveEvent({
-    ...event,
+    ...eventFieldsSchema.parse(event),
     ...content,
+    convertedNote: event.convertedNote,
     occurredAt,
     editedAt,
     revisions: [...event.revisions, revision],

@@ -10,6 +10,7 @@ import {
   isVoided,
 } from './eventPredicates';
 import {isUncompletedOrder} from './getReviewReasons';
+import {COMPRESSION_CYCLE_MS} from './timers';
 
 const MERGE_WINDOW_MS = 90 * SECOND_MS;
 const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
@@ -138,10 +139,16 @@ function findStateTarget(
   if (event?.type === 'rosc') {
     return state.hasArrestSignInRosc ? null : event;
   }
-  return event?.clockSegment === clockSegment &&
-    getDistanceMs(event, mention) <= MERGE_WINDOW_MS
-    ? event
-    : null;
+  if (event?.clockSegment !== clockSegment) {
+    return null;
+  }
+  const distanceMs = getDistanceMs(event, mention);
+  // "Continue compressions" while charging must not postpone the 2:00 alert.
+  const isRepeat =
+    event.type === 'compressions' && event.action === 'start'
+      ? distanceMs < COMPRESSION_CYCLE_MS
+      : distanceMs <= MERGE_WINDOW_MS;
+  return isRepeat ? event : null;
 }
 
 /**

@@ -1,8 +1,12 @@
 import {createTimestamp} from '@helpers/timestamp';
 import type {EventContent, MentionCues} from '../eventContent';
 import {createNoteContent} from '../helpers/createContent';
-import {applyEdit, createEvent} from '../helpers/eventUpdates';
-import type {LogEvent} from '../types';
+import {
+  applyConfirmation,
+  applyEdit,
+  createEvent,
+} from '../helpers/eventUpdates';
+import {eventFieldsSchema, type LogEvent} from '../types';
 import type {LogContext, LogWriter} from './createLogWriter';
 import type {Recorder} from './createRecorder';
 
@@ -30,7 +34,7 @@ export function createNoteCommands(
     /** Marks a voice note "Keep": it leaves the review list and enters the exports. */
     keepNote(noteId: string) {
       const note = getNote(noteId);
-      writer.saveEvent({...note, isKept: true}, note);
+      writer.saveEvent({...applyConfirmation(note), isKept: true}, note);
     },
 
     /** Removes the note and its text from storage. This cannot be undone. */
@@ -50,11 +54,16 @@ export function createNoteCommands(
     ): LogEvent[] {
       const note = getNote(noteId);
       const {codeId, sequence, clockSegment} = note;
-      const convertedNote = applyEdit(
+      const content = createNoteContent(text);
+      const editedNote = applyEdit(
         note,
-        {content: createNoteContent(text)},
+        {content},
         createTimestamp(clock.getNowMs()),
       );
+      const convertedNote = {
+        ...eventFieldsSchema.parse(editedNote),
+        ...content,
+      };
       return writer.batchChanges(() =>
         matches.map((match, index) => {
           const mention = recorder.buildMention(

@@ -1,28 +1,26 @@
 import {createTimestamp} from '@helpers/timestamp';
 import {SECOND_MS} from '@helpers/timeUnits';
-import {applyAmount, getAmount, type Amount} from '../helpers/amounts';
 import {getEventsSince} from '../helpers/eventHistory';
 import {isUnconfirmedOrder, isVoided} from '../helpers/eventPredicates';
 import {addMention} from '../helpers/eventUpdates';
 import {findLast} from '../helpers/findLast';
-import {findLastSpokenMention} from '../helpers/findLastSpokenMention';
-import {isSameDrug, ORDER_WINDOW_MS} from '../helpers/findMergeTarget';
+import {
+  findMergeTarget,
+  isSameDrug,
+  ORDER_WINDOW_MS,
+} from '../helpers/findMergeTarget';
+import {
+  findDoseTarget,
+  getSpokenMentions,
+  type SpokenDose,
+} from '../helpers/spokenMentions';
+import {startsNewEvent} from '../helpers/startsNewEvent';
 import type {LogEvent, Mention, RecordedEvent} from '../types';
 import type {LogContext, LogWriter} from './createLogWriter';
 import type {UndoCommands} from './createUndoCommands';
 
 const SCRATCH_WINDOW_MS = 30 * SECOND_MS;
 const DOSE_CORRECTION_WINDOW_MS = 10 * SECOND_MS;
-
-export type SpokenDose = {
-  value: number;
-  /** Null if no unit was spoken. */
-  unit: Amount['unit'] | null;
-  /** True for "no, three hundred". False for a bare dose, which only fills in a missing one. */
-  isCorrection: boolean;
-  spokenAtMs: number;
-  rawTranscript?: string;
-};
 
 /** Voice commands that act on earlier mentions. Each returns null if it found nothing to act on. */
 export function createSpokenCommands(
@@ -42,14 +40,35 @@ export function createSpokenCommands(
       : recentEvents;
   }
 
+  function getRecentMentions(spokenAtMs: number, windowMs: number) {
+    const events = getRecentEvents(spokenAtMs, windowMs);
+    return getSpokenMentions(events, spokenAtMs, windowMs);
+  }
+
+  /**
+   * A misspoken echo ("amio one fifty") of a completed dose starts a new event.
+   * Once corrected, it is voided and the correction joins the dose that it echoed.
+   */
+  function saveCorrection(event: LogEvent, correction: Mention): LogEvent {
+    const {events, state} = writer.log$.value;
+    const otherEvents = events.filter(other => other !== event);
+    const echo = {...correction, occurredAt: event.occurredAt};
+    const echoedEvent =
+      event.mentions.length === 1 &&
+      findMergeTarget(otherEvents, state, echo, event.clockSegment);
+    if (!echoedEvent || startsNewEvent(echoedEvent, echo)) {
+      return writer.saveEvent(addMention(event, correction), event);
+    }
+    return writer.batchChanges(() => {
+      undoEvent(event.id);
+      return writer.saveEvent(addMention(echoedEvent, correction), echoedEvent);
+    });
+  }
+
   return {
     /** "Scratch that": undoes the last clinical voice mention of the past 30 s, and returns its event as it was. */
     retractLastSpokenMention(spokenAtMs: number): LogEvent | null {
-      const found = findLastSpokenMention(
-        getRecentEvents(spokenAtMs, SCRATCH_WINDOW_MS),
-        spokenAtMs,
-        SCRATCH_WINDOW_MS,
-      );
+      const [found] = getRecentMentions(spokenAtMs, SCRATCH_WINDOW_MS);
       if (found) {
         undoMention(found.mention.id);
       }
@@ -78,28 +97,25 @@ export function createSpokenCommands(
 
     /** Sets the dose, volume or energy of the last such voice mention of the past 10 s. */
     replaceLastSpokenDose(spokenDose: SpokenDose): RecordedEvent | null {
-      const {value, unit, isCorrection, spokenAtMs} = spokenDose;
-      const found = findLastSpokenMention(
-        getRecentEvents(spokenAtMs, DOSE_CORRECTION_WINDOW_MS),
-        spokenAtMs,
-        DOSE_CORRECTION_WINDOW_MS,
-        ({type}) => type === 'drug' || type === 'fluid' || type === 'shock',
+      const {spokenAtMs} = spokenDose;
+      const found = findDoseTarget(
+        getRecentMentions(spokenAtMs, DOSE_CORRECTION_WINDOW_MS),
+        spokenDose,
       );
-      const content = found && applyAmount(found.mention.content, value, unit);
-      if (!content || (!isCorrection && getAmount(found.mention.content))) {
+      if (!found) {
         return null;
       }
       const mention: Mention = {
         ...found.mention,
         id: context.createId(),
-        content,
+        content: found.content,
         occurredAt: createTimestamp(spokenAtMs),
         recordedAt: createTimestamp(context.clock.getNowMs()),
         rawTranscript: spokenDose.rawTranscript ?? null,
         correctedMentionId: found.mention.id,
       };
       const result: RecordedEvent = {
-        event: writer.saveEvent(addMention(found.event, mention), found.event),
+        event: saveCorrection(found.event, mention),
         mentionId: mention.id,
         source: 'voice',
         status: 'merged',
