@@ -1,0 +1,28 @@
+import type {Clause, Tag} from './lexicon/types';
+import {isVerb} from './termQueries';
+
+export function hasTag({terms}: Clause, tag: Tag): boolean {
+  return terms.some(term => term.tags[tag]);
+}
+
+export function hasVerb({terms, head}: Clause): boolean {
+  return head?.concept?.mood !== undefined || terms.some(isVerb);
+}
+
+export function isImperative(clause: Clause): boolean {
+  return clause.head?.concept?.mood === 'order' || hasTag(clause, 'order');
+}
+
+export function isCompleted(clause: Clause): boolean {
+  return (
+    clause.head?.concept?.mood === 'completion' || hasTag(clause, 'completion')
+  );
+}
+
+export function hasQuantity({terms}: Clause): boolean {
+  return terms.some(term => term.quantity);
+}
+
+export function countUnknownWords({terms}: Clause): number {
+  return terms.filter(term => term.tags.unknown).length;
+}

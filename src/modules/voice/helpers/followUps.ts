@@ -1,0 +1,94 @@
+import {SECOND_MS} from '@helpers/timeUnits';
+import type {EventContent} from '@modules/codes/eventContent';
+import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
+import {findLastSpokenMention} from '@modules/codes/helpers/findLastSpokenMention';
+import type {LogEvent} from '@modules/codes/types';
+import type {RecordCommand, SpokenDose} from '../types';
+import {
+  isEnergy,
+  isPlausibleDose,
+  isVolume,
+  STATED_DOSE_TOLERANCE,
+} from './matching/plausibility';
+
+/** How long a dose and its drug, or a mention and its correction, may be apart. */
+export const FOLLOW_UP_WINDOW_MS = 10 * SECOND_MS;
+/** How long "it's in" or "scratch that" refers to the last mention. */
+export const REFERENCE_WINDOW_MS = 30 * SECOND_MS;
+/** A defibrillator disarms itself after about a minute. */
+const CHARGE_WINDOW_MS = 90 * SECOND_MS;
+/** No window spans more entries, so the cost does not grow with the log. */
+const RECENT_EVENT_COUNT = 100;
+
+/** Numbers from earlier utterances that still wait for their event. */
+export type PendingAmounts = {
+  dose?: {dose: SpokenDose; spokenAtMs: number};
+  charge?: {energyJ: number; spokenAtMs: number};
+};
+
+export function hasAmountField({type}: EventContent): boolean {
+  return type === 'drug' || type === 'fluid' || type === 'shock';
+}
+
+export function findRecentMention(
+  events: readonly LogEvent[],
+  spokenAtMs: number,
+  windowMs: number,
+  isEligible?: (event: LogEvent) => boolean,
+) {
+  const recentEvents = events.slice(-RECENT_EVENT_COUNT);
+  return findLastSpokenMention(recentEvents, spokenAtMs, windowMs, isEligible);
+}
+
+/** Keeps a stray number ("thirty", a room number) from becoming a dose. */
+export function canTakeDose(
+  content: EventContent,
+  dose: SpokenDose,
+  isCorrection = false,
+): boolean {
+  const quantity = {value: dose.value, unit: dose.unit ?? undefined};
+  switch (content.type) {
+    case 'drug':
+      return isPlausibleDose(
+        content.catalogId,
+        quantity,
+        isCorrection ? STATED_DOSE_TOLERANCE : 1,
+      );
+    case 'shock':
+      return isEnergy(quantity);
+    case 'fluid':
+      return isVolume(quantity);
+    default:
+      return false;
+  }
+}
+
+function isRecent(spokenAtMs: number, nowMs: number, windowMs: number) {
+  return nowMs >= spokenAtMs && nowMs - spokenAtMs <= windowMs;
+}
+
+/** Gives an event without an amount the charge energy, or the dose spoken just before it. */
+export function applyPendingAmount(
+  {content, cues}: RecordCommand,
+  {dose, charge}: PendingAmounts,
+  nowMs: number,
+): EventContent {
+  if (getAmount(content) || cues.hasUnconvertedAmount) {
+    return content;
+  }
+  if (
+    content.type === 'shock' &&
+    charge &&
+    isRecent(charge.spokenAtMs, nowMs, CHARGE_WINDOW_MS)
+  ) {
+    return {...content, energyJ: charge.energyJ};
+  }
+  const isApplicable =
+    dose &&
+    isRecent(dose.spokenAtMs, nowMs, FOLLOW_UP_WINDOW_MS) &&
+    canTakeDose(content, dose.dose);
+  return (
+    (isApplicable && applyAmount(content, dose.dose.value, dose.dose.unit)) ||
+    content
+  );
+}

@@ -1,0 +1,109 @@
+import type {
+  EventContent,
+  MentionCues,
+  MentionKind,
+} from '@modules/codes/eventContent';
+import type {RecordCommand, VoiceCommand} from '../../types';
+import {hasTag} from '../clauseQueries';
+import type {
+  ClassifiedClause,
+  Concept,
+  Term,
+  VerbFamily,
+} from '../lexicon/types';
+import {isVerb} from '../termQueries';
+
+/** A clause that has a concept. */
+export type Statement = ClassifiedClause & {
+  head: Term;
+  concept: Concept;
+  /** A typed note is deliberate, so a name alone is enough. */
+  isTyped: boolean;
+};
+
+/** Returns no command if the statement only talks about its concept. */
+export type Matcher = (statement: Statement) => VoiceCommand[];
+
+export function findVerbs(
+  {verbs}: ClassifiedClause,
+  families: readonly VerbFamily[],
+): Term[] {
+  return verbs.filter(verb => families.some(family => verb.tags[family]));
+}
+
+/** True if the concept is its own verb, or a verb of `families` governs it. */
+export function hasVerbOf(
+  statement: Statement,
+  families: readonly VerbFamily[],
+): boolean {
+  return (
+    statement.concept.mood !== undefined ||
+    findVerbs(statement, families).length > 0
+  );
+}
+
+/** Only the name and its details: "second epi, IV", but not "the epi" or "epi works". */
+export function isBareName({terms, head}: Statement): boolean {
+  const hasOrdinal = terms.some(term => term.ordinal);
+  return terms.every(
+    term =>
+      term === head ||
+      !(
+        term.tags.unknown ||
+        term.tags.equipment ||
+        term.tags.topic ||
+        (isVerb(term) && !term.tags.descriptor) ||
+        // "That's the third epi" is a report.
+        (!hasOrdinal &&
+          (term.tags.subject || term.tags.copula || term.tags.definite))
+      ),
+  );
+}
+
+/** A bare name is a report if the vocabulary says so, or if it was typed. */
+export function standsAlone(statement: Statement): boolean {
+  return (
+    (statement.concept.standsAlone === true || statement.isTyped) &&
+    isBareName(statement)
+  );
+}
+
+export function getMentionKind(clause: ClassifiedClause): MentionKind {
+  const {verbs, head} = clause;
+  const mood = head?.concept?.mood;
+  const isOrder = mood === 'order' || verbs.some(verb => verb.tags.order);
+  // The "in" of "push the epi in" and "get the epi in" is part of the order.
+  const isCaused = isOrder && !hasTag(clause, 'copula');
+  const isCompletion =
+    mood === 'completion' ||
+    (!hasTag(clause, 'fetch') &&
+      verbs.some(({tags}) => tags.completion && !(isCaused && tags.trailing)));
+  if (isCompletion) {
+    return 'completion';
+  }
+  return isOrder ? 'order' : 'readBack';
+}
+
+export function getCues(clause: ClassifiedClause): MentionCues {
+  const ordinal = clause.terms.find(term => term.ordinal)?.ordinal;
+  return {
+    kind: getMentionKind(clause),
+    ...(hasTag(clause, 'repeat') && {isRepeat: true}),
+    ...(ordinal !== undefined && {ordinal}),
+  };
+}
+
+export function createRecord(
+  clause: ClassifiedClause,
+  content: EventContent,
+  cues?: Partial<MentionCues>,
+): RecordCommand {
+  return {
+    kind: 'record',
+    content,
+    cues: {...getCues(clause), ...cues},
+    ...(hasTag(clause, 'corrected') && {
+      corrects: clause.head?.tags.corrected ? 'name' : 'quantity',
+    }),
+  };
+}

@@ -1,0 +1,137 @@
+import {createDrugContent} from '@modules/codes/helpers/createContent';
+import type {RecordCommand} from '../../types';
+import {countUnknownWords, hasTag} from '../clauseQueries';
+import type {Quantity, Term, VerbFamily} from '../lexicon/types';
+import {findNext, findPrevious, getDoseUnit, isModifier} from '../termQueries';
+import {
+  createRecord,
+  findVerbs,
+  hasVerbOf,
+  isBareName,
+  type Matcher,
+  type Statement,
+} from './evidence';
+import {isPlausibleDose, STATED_DOSE_TOLERANCE} from './plausibility';
+
+const VERB_FAMILIES: readonly VerbFamily[] = [
+  'administer',
+  'start',
+  'infuse',
+  'perform',
+];
+/** How far outside its range a number that merely stands near the drug is a dose. */
+const NEARBY_DOSE_TOLERANCE = 1.5;
+
+function isDose(statement: Statement, term: Term, index: number): boolean {
+  const {quantity} = term;
+  if (!quantity || quantity.per || quantity.value <= 0) {
+    return false;
+  }
+  if (quantity.unit) {
+    return getDoseUnit(quantity.unit) !== undefined;
+  }
+  const {terms, concept} = statement;
+  const isStated = terms[index + 1]?.tags.of || term.tags.corrected;
+  // "At 14" is a time or a rate.
+  const isExcluded = terms[index - 1]?.tags.at || quantity.denominator;
+  const tolerance = isStated ? STATED_DOSE_TOLERANCE : NEARBY_DOSE_TOLERANCE;
+  return !isExcluded && isPlausibleDose(concept.id, quantity, tolerance);
+}
+
+/** A corrected number outranks the others, and a mass outranks a volume. */
+function findDose(statement: Statement): Quantity | undefined {
+  const {terms, head} = statement;
+  const doses = terms.filter((term, index) => isDose(statement, term, index));
+  const isBesideHead = (term: Term) =>
+    [findPrevious, findNext].some(
+      find =>
+        find(terms, terms.indexOf(term), t => t.tags.of || t.route) === head,
+    );
+  return (
+    doses.find(term => term.tags.corrected) ??
+    doses.find(({quantity}) => quantity?.unit && quantity.unit !== 'mL') ??
+    doses.find(isBesideHead) ??
+    // A volume elsewhere in the clause is the flush or the diluent.
+    doses.find(({quantity}) => !quantity?.unit)
+  )?.quantity;
+}
+
+/** "Two amps", "half an amp", "1 mg per kilo", or a number that cannot be the dose. */
+function hasUnconvertedAmount({terms, head}: Statement): boolean {
+  const headIndex = terms.indexOf(head);
+  return terms.some(({quantity}, index) => {
+    if (!quantity || quantity.per) {
+      return quantity !== undefined;
+    }
+    const isBesideHead =
+      Math.abs(index - headIndex) === 1 || terms[index + 1]?.tags.of;
+    const isAmount = quantity.unit
+      ? quantity.unit === 'container' || quantity.unit === 'mmol'
+      : isBesideHead;
+    return isAmount && quantity.value !== 1;
+  });
+}
+
+function isInfusion(statement: Statement, dose: Quantity | undefined): boolean {
+  const {terms, concept} = statement;
+  if (
+    hasTag(statement, 'infusion') ||
+    terms.some(term => term.quantity?.per === 'duration')
+  ) {
+    return true;
+  }
+  const isSustained = findVerbs(statement, ['start', 'infuse']).some(
+    ({tags}) => !tags.weak && (tags.infuse || !tags.order),
+  );
+  if (concept.isInfusion) {
+    return isSustained || (!dose && !hasTag(statement, 'bolus'));
+  }
+  return concept.isInfusible === true && isSustained && !dose;
+}
+
+export function createDrugRecord(statement: Statement): RecordCommand {
+  const {terms, concept} = statement;
+  const dose = findDose(statement);
+  const content = createDrugContent(concept.id, {
+    dose: dose?.value,
+    unit: getDoseUnit(dose?.unit),
+    route: terms.find(term => term.route)?.route,
+    isInfusion: isInfusion(statement, dose),
+  });
+  return createRecord(statement, content, {
+    ...(!dose &&
+      hasUnconvertedAmount(statement) && {hasUnconvertedAmount: true}),
+    ...(concept.isGeneric && {isSaltUnspecified: true}),
+  });
+}
+
+/** "Sarah 1 mg epi" is an order, but "the dose of epi is 1 mg" and "calcium is 1.1" are not. */
+function isDoseReadBack(statement: Statement): boolean {
+  const {terms, head} = statement;
+  const headIndex = terms.indexOf(head);
+  const hasAmount =
+    findDose(statement) !== undefined ||
+    terms.some(({quantity}) => quantity?.per || quantity?.unit === 'container');
+  return (
+    hasAmount &&
+    countUnknownWords(statement) <= 1 &&
+    !terms.slice(headIndex).some(term => term.tags.copula) &&
+    !findPrevious(
+      terms,
+      headIndex,
+      t => t.quantity || t.tags.of || isModifier(t),
+    )?.tags.possess &&
+    statement.verbs.length === 0
+  );
+}
+
+export const matchDrug: Matcher = statement => {
+  if (hasVerbOf(statement, ['stop'])) {
+    return [];
+  }
+  const isEvent =
+    hasVerbOf(statement, VERB_FAMILIES) ||
+    isDoseReadBack(statement) ||
+    isBareName(statement);
+  return isEvent ? [createDrugRecord(statement)] : [];
+};

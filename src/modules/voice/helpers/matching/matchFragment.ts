@@ -1,0 +1,88 @@
+import {createShockContent} from '@modules/codes/helpers/createContent';
+import type {VoiceCommand} from '../../types';
+import {countUnknownWords, hasTag} from '../clauseQueries';
+import type {ClassifiedClause, Term} from '../lexicon/types';
+import {
+  getDoseUnit,
+  hasDoseUnit,
+  isAmount,
+  isPlainFiller,
+} from '../termQueries';
+import {createRecord, findVerbs, getMentionKind} from './evidence';
+import {getVolumeMl} from './matchInterventions';
+import {isEnergy} from './plausibility';
+
+/** "200 joules delivered" is a shock; "200 joules" alone selects the energy. */
+function matchEnergy(clause: ClassifiedClause, term: Term): VoiceCommand[] {
+  if (!term.quantity || !isEnergy(term.quantity)) {
+    return [];
+  }
+  const {value} = term.quantity;
+  if (!clause.blocker && findVerbs(clause, ['administer']).length > 0) {
+    return [createRecord(clause, createShockContent(value))];
+  }
+  const charge = {kind: 'charge', energyJ: value} as const;
+  if (term.tags.corrected) {
+    const dose = {value, unit: 'J'} as const;
+    return [{kind: 'dose', dose, isCorrection: true, mentionKind: 'readBack'}];
+  }
+  return !clause.blocker || clause.blocker === 'preparation' ? [charge] : [];
+}
+
+function matchDose(clause: ClassifiedClause, term: Term): VoiceCommand[] {
+  const {quantity} = term;
+  const isPlain = quantity && !quantity.per && !quantity.denominator;
+  if (!isPlain || quantity.unit === 'container' || quantity.value <= 0) {
+    return [];
+  }
+  const isBareNumber = clause.terms.every(
+    t => t === term || isPlainFiller(t) || t.tags.administer || t.tags.repeat,
+  );
+  const isStated = hasDoseUnit(quantity) || term.tags.corrected || isBareNumber;
+  if (!isStated || clause.terms[clause.terms.indexOf(term) - 1]?.tags.at) {
+    return [];
+  }
+  const dose =
+    quantity.unit === 'L'
+      ? {value: getVolumeMl(quantity), unit: 'mL' as const}
+      : {value: quantity.value, unit: getDoseUnit(quantity.unit) ?? null};
+  const isCorrection = term.tags.corrected === true;
+  return [
+    {kind: 'dose', dose, isCorrection, mentionKind: getMentionKind(clause)},
+  ];
+}
+
+/** "It's in", "given", "delivered". */
+function isBareCompletion(clause: ClassifiedClause): boolean {
+  return (
+    getMentionKind(clause) === 'completion' &&
+    findVerbs(clause, ['administer']).length > 0 &&
+    clause.terms.every(
+      ({tags}) => tags.administer || tags.copula || tags.filler || tags.pronoun,
+    ) &&
+    clause.terms.some(
+      ({tags}) => tags.pronoun || (tags.completion && !tags.pointer),
+    )
+  );
+}
+
+/** Matches a clause without a concept, which refers to an earlier utterance. */
+export function matchFragment(clause: ClassifiedClause): VoiceCommand[] {
+  if (hasTag(clause, 'undo')) {
+    const isWish =
+      clause.blocker !== 'negation' || hasTag(clause, 'prohibition');
+    return isWish ? [] : [{kind: 'scratch'}];
+  }
+  const energy = clause.terms.find(term => term.quantity?.unit === 'J');
+  if (energy) {
+    return matchEnergy(clause, energy);
+  }
+  if (clause.blocker || countUnknownWords(clause) > 0) {
+    return [];
+  }
+  const amount = clause.terms.find(isAmount);
+  if (amount) {
+    return matchDose(clause, amount);
+  }
+  return isBareCompletion(clause) ? [{kind: 'complete'}] : [];
+}

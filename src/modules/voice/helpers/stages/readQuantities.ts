@@ -1,0 +1,119 @@
+import type {Quantity, Term} from '../lexicon/types';
+import {readAddedHalf, readNumber} from './readNumber';
+
+type QuantityMatch = {quantity: Quantity; nextIndex: number};
+
+/** Consumes "per kilo", "per minute", "/kg/min" and "a minute". */
+function readRate(terms: readonly Term[], match: QuantityMatch): QuantityMatch {
+  const per = terms[match.nextIndex + 1]?.unit;
+  const isRate =
+    terms[match.nextIndex]?.tags.per &&
+    (per === 'duration' || per === 'weight') &&
+    match.quantity.per !== 'duration' &&
+    match.quantity.per !== per;
+  return isRate
+    ? readRate(terms, {
+        quantity: {...match.quantity, per},
+        nextIndex: match.nextIndex + 2,
+      })
+    : match;
+}
+
+/** "120 over 80" is a pair and "1/2" a fraction, but "150 over 10 minutes" is neither. */
+function readPair(terms: readonly Term[], match: QuantityMatch): QuantityMatch {
+  const second =
+    terms[match.nextIndex]?.tags.over && readNumber(terms, match.nextIndex + 1);
+  if (!second || terms[second.nextIndex]?.unit === 'duration') {
+    return match;
+  }
+  const {value} = match.quantity;
+  const isFraction = value < second.value && second.value <= 4;
+  return {
+    quantity: isFraction
+      ? {value: value / second.value}
+      : {value, denominator: second.value},
+    nextIndex: second.nextIndex,
+  };
+}
+
+function readUnit(terms: readonly Term[], match: QuantityMatch): QuantityMatch {
+  const unit = terms[match.nextIndex]?.unit;
+  if (!unit) {
+    return match;
+  }
+  const number = {value: match.quantity.value, nextIndex: match.nextIndex + 1};
+  const {value, nextIndex} = readAddedHalf(terms, number) ?? number;
+  return {quantity: {...match.quantity, value, unit}, nextIndex};
+}
+
+function readQuantity(
+  terms: readonly Term[],
+  index: number,
+): QuantityMatch | undefined {
+  const tags = terms[index]?.tags;
+  // "A milligram" and "another gram" are one unit.
+  const isOneUnit = (tags?.article || tags?.repeat) && terms[index + 1]?.unit;
+  const number = isOneUnit
+    ? {value: 1, nextIndex: index + 1}
+    : readNumber(terms, index);
+  if (!number) {
+    return undefined;
+  }
+  const match = {quantity: {value: number.value}, nextIndex: number.nextIndex};
+  return readRate(terms, readUnit(terms, readPair(terms, match)));
+}
+
+function getBareValue(term: Term | undefined): number {
+  return term?.quantity && !term.quantity.unit ? term.quantity.value : NaN;
+}
+
+/** True if a neighbor is one more or less: "28 29 30", "one and two and". */
+function isCounting(terms: readonly Term[], index: number): boolean {
+  const value = getBareValue(terms[index]);
+  if (Number.isNaN(value) || terms[index + 1]?.tags.of) {
+    return false;
+  }
+  return [-1, 1].some(step => {
+    const neighbor = terms[index + step];
+    const isSeparator = neighbor?.tags.and || neighbor?.tags.comma;
+    const other = isSeparator ? terms[index + 2 * step] : neighbor;
+    return Math.abs(getBareValue(other) - value) === 1;
+  });
+}
+
+function classifyNumber(term: Term, index: number, terms: Term[]): Term {
+  const {start, end, quantity} = term;
+  if (!quantity) {
+    return term;
+  }
+  if (terms[index - 1]?.tags.ordinalMarker && !quantity.unit) {
+    return {start, end, tags: {}, ordinal: quantity.value};
+  }
+  return isCounting(terms, index)
+    ? {start, end, tags: {inertNumber: true}}
+    : term;
+}
+
+/** Replaces each number and its unit with one quantity term. */
+export function readQuantities(terms: readonly Term[]): Term[] {
+  const result: Term[] = [];
+  let nextIndex = 0;
+  terms.forEach((term, index) => {
+    if (index < nextIndex) {
+      return;
+    }
+    const match = readQuantity(terms, index);
+    if (!match) {
+      result.push(term);
+      return;
+    }
+    nextIndex = match.nextIndex;
+    result.push({
+      start: term.start,
+      end: terms[nextIndex - 1]?.end ?? term.end,
+      tags: term.tags.repeat ? {repeat: true} : {},
+      quantity: match.quantity,
+    });
+  });
+  return result.map(classifyNumber);
+}

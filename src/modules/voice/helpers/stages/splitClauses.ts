@@ -1,0 +1,130 @@
+import type {Clause, Link, Term} from '../lexicon/types';
+import {
+  findNext,
+  findPrevious,
+  isFinding,
+  isModifier,
+  isSeparator,
+  isVerb,
+} from '../termQueries';
+import {splitAtConcepts} from './splitAtConcepts';
+
+const LINK_STRENGTHS: Record<Link, number> = {
+  none: 0,
+  pause: 1,
+  conjunction: 2,
+  sentence: 3,
+};
+
+function getLink({tags}: Term): Link {
+  if (tags.period || tags.questionMark) {
+    return 'sentence';
+  }
+  return tags.conjunction ? 'conjunction' : 'pause';
+}
+
+/** A clause cannot end on "we", "don't", "if" or "going to". */
+function expectsComplement({tags}: Term): boolean {
+  return Boolean(
+    tags.subject ||
+      tags.auxiliary ||
+      tags.copula ||
+      tags.embedding ||
+      tags.question ||
+      tags.condition ||
+      tags.sequence ||
+      tags.subordinate ||
+      tags.doubt ||
+      tags.determiner ||
+      tags.topic ||
+      tags.request ||
+      (tags.order && !tags.trailing),
+  );
+}
+
+/** "It" opens "it's VF", but is an object in "push it". */
+function isSubjectOfVerb(terms: readonly Term[], index: number): boolean {
+  const next = findNext(terms, index);
+  return (
+    next !== undefined &&
+    (terms[index]?.tags.possess ||
+      !(
+        next.quantity ||
+        next.tags.pointer ||
+        isModifier(next) ||
+        isSeparator(next) ||
+        (next.concept && !next.concept.mood)
+      ))
+  );
+}
+
+/** "VF not VT" has two clauses; "epi not given" has one. */
+function isContrast(terms: readonly Term[], index: number): boolean {
+  const next = findNext(terms, index, isModifier);
+  return (
+    (next?.concept !== undefined && !next.concept.mood) ||
+    (next?.tags.unknown === true && isFinding(terms[index - 1]))
+  );
+}
+
+function isOpener(terms: readonly Term[], term: Term, index: number): boolean {
+  const {tags, concept} = term;
+  const mood = concept?.mood;
+  const isLeadingVerb = !tags.trailing && (tags.order || tags.progress);
+  return Boolean(
+    tags.opener ||
+      tags.question ||
+      tags.condition ||
+      tags.sequence ||
+      tags.subordinate ||
+      tags.request ||
+      tags.retraction ||
+      isLeadingVerb ||
+      mood === 'order' ||
+      mood === 'progress' ||
+      concept?.type === 'charge' ||
+      (tags.subject && isSubjectOfVerb(terms, index)) ||
+      (tags.negation && isContrast(terms, index)),
+  );
+}
+
+/** Recognizers omit punctuation, so a word that usually starts a clause starts one. */
+function opensClause(terms: readonly Term[], term: Term, index: number) {
+  if (!isOpener(terms, term, index)) {
+    return false;
+  }
+  const previous = findPrevious(terms, index);
+  if (!previous || term.tags.question || term.tags.condition) {
+    return !previous?.tags.question && !previous?.tags.embedding;
+  }
+  // In "no shocking" and "no pushing epi", the negation governs the verb.
+  const isNegated =
+    previous.tags.no &&
+    (term.tags.progress || term.concept?.mood === 'progress');
+  const isObject = term.tags.no && isVerb(previous) && previous.tags.possess;
+  return !expectsComplement(previous) && !isNegated && !isObject;
+}
+
+/** Splits terms into clauses that each have at most one concept. */
+export function splitClauses(terms: readonly Term[]): Clause[] {
+  const segments: Clause[] = [];
+  let pendingLink: Link | undefined = 'sentence';
+  terms.forEach((term, index) => {
+    const current = segments[segments.length - 1];
+    if (isSeparator(term)) {
+      if (term.tags.questionMark) {
+        current?.terms.push(term);
+      }
+      const link = getLink(term);
+      if (LINK_STRENGTHS[link] >= LINK_STRENGTHS[pendingLink ?? 'none']) {
+        pendingLink = link;
+      }
+    } else if (!current || pendingLink || opensClause(terms, term, index)) {
+      segments.push({terms: [term], link: pendingLink ?? 'none'});
+      pendingLink = undefined;
+    } else {
+      current.terms.push(term);
+    }
+  });
+  return segments.flatMap(splitAtConcepts);
+}

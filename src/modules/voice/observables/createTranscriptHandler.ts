@@ -1,0 +1,54 @@
+import {createNoteContent} from '@modules/codes/helpers/createContent';
+import type {CodeStore} from '@modules/codes/observables/createCodeStore';
+import type {PendingAmounts} from '../helpers/followUps';
+import {parseTranscript} from '../helpers/parseTranscript';
+import type {ParsedTranscript} from '../types';
+import {applyVoiceCommand} from './applyVoiceCommand';
+
+export type HandledTranscript = ParsedTranscript & {
+  /** True if a clinical event was logged, changed or removed. A note is none. */
+  hasClinicalEffect: boolean;
+};
+
+/** Returns the function that applies each final result to the active code. */
+export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
+  let codeId: string | undefined;
+  let pending: PendingAmounts = {};
+
+  /** Returns null, and logs nothing, if `text` is blank or no code is active. */
+  return function handleTranscript(
+    text: string,
+    endedAtMs: number,
+  ): HandledTranscript | null {
+    const store = codeStore.getActiveStore();
+    if (!store || text.trim() === '') {
+      return null;
+    }
+    if (store.codeId !== codeId) {
+      codeId = store.codeId;
+      pending = {};
+    }
+    const parsed = parseTranscript(text);
+    const utterance = {
+      store,
+      pending,
+      rawTranscript: text,
+      spokenAtMs: endedAtMs,
+    };
+    const hasClinicalEffect = parsed.commands
+      .map(command => applyVoiceCommand(utterance, command))
+      .includes(true);
+    if (
+      !hasClinicalEffect ||
+      parsed.commands.some(({kind}) => kind === 'keepNote')
+    ) {
+      store.recordEvent({
+        content: createNoteContent(parsed.text.trim()),
+        source: 'voice',
+        occurredAtMs: endedAtMs,
+        rawTranscript: text,
+      });
+    }
+    return {...parsed, hasClinicalEffect};
+  };
+}

@@ -1,0 +1,51 @@
+import type {DoseUnit} from '@modules/catalog/types';
+import type {
+  EventContent,
+  MentionCues,
+  MentionKind,
+} from '@modules/codes/eventContent';
+
+/** Character offsets; `end` is exclusive. */
+export type TextRange = {start: number; end: number};
+
+/** `unit` is null for a bare number, which takes the drug's usual unit. */
+export type SpokenDose = {value: number; unit: DoseUnit | 'J' | null};
+
+export type RecordCommand = {
+  kind: 'record';
+  content: EventContent;
+  cues: MentionCues;
+  /** Set if the speaker said that this replaces an earlier name or number. */
+  corrects?: 'name' | 'quantity';
+};
+
+export type VoiceCommand =
+  | RecordCommand
+  /** "Scratch that"; `content` is set if it names its object: "scratch that epi". */
+  | {kind: 'scratch'; content?: EventContent}
+  /** "Hold the epi", "don't shock". */
+  | {kind: 'cancelOrder'; content: EventContent; cues: MentionCues}
+  /** A number without its drug: "300 milligrams", "no, three hundred". */
+  | {
+      kind: 'dose';
+      dose: SpokenDose;
+      isCorrection: boolean;
+      mentionKind: MentionKind;
+    }
+  /** A completion without its subject: "it's in", "delivered". */
+  | {kind: 'complete'}
+  | {kind: 'lostPulse'}
+  | {kind: 'charge'; energyJ: number}
+  /** `label` is null if the timer was not named. */
+  | {kind: 'timer'; action: 'start' | 'stop'; label: string | null}
+  /** Part of the text is clinical and no other command carries it. */
+  | {kind: 'keepNote'};
+
+export type ParsedTranscript = {
+  /** The input with mishearings corrected. */
+  text: string;
+  /** The recognized terms in `text`, in order and without overlap. */
+  highlights: TextRange[];
+  /** In spoken order. Empty if the text is a note. */
+  commands: VoiceCommand[];
+};
