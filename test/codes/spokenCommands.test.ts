@@ -122,6 +122,15 @@ describe('a dose without a drug', () => {
     expect(code.getDescriptions('drug')).toEqual(['Amiodarone 300 mg']);
   });
 
+  test('a correction replaces a dose that was repeated', () => {
+    code.speakEvent(10, createAmiodarone(150));
+    code.speakEvent(12, createAmiodarone(150), 'readBack');
+    expect(speakDose(14, 300).event).toMatchObject({
+      dose: 300,
+      reviewReasons: [],
+    });
+  });
+
   test('a correction after 10 s does nothing', () => {
     code.speakEvent(10, createAmiodarone(150));
     expect(speakDose(21, 300)).toBeNull();

@@ -1,17 +1,31 @@
 import type {Timestamp} from '@helpers/timestamp';
 import type {EventContent} from '../eventContent';
 import type {Mention} from '../types';
-import {applyAmount, getAmount} from './amounts';
+import {applyAmount, getAmount, isSameAmount} from './amounts';
 import {isCompletion, isStateContent} from './eventPredicates';
 import {findLast} from './findLast';
 
+/** A correction replaces the last spoken amount, however many times that was repeated. */
+function removeLastSpokenAmount(mentions: Mention[]): Mention[] {
+  const lastSpoken = findLast(mentions, ({source}) => source === 'voice');
+  const amount = lastSpoken ? getAmount(lastSpoken.content) : null;
+  return mentions.filter(
+    ({source, content}) =>
+      source !== 'voice' || !isSameAmount(getAmount(content), amount),
+  );
+}
+
 /** The mentions that state an amount which no later mention corrects. */
 export function getAmountMentions(mentions: readonly Mention[]): Mention[] {
-  return mentions.filter(
-    ({id, content}) =>
-      getAmount(content) !== null &&
-      !mentions.some(other => other.correctedMentionId === id),
-  );
+  return mentions
+    .filter(({content}) => getAmount(content) !== null)
+    .reduce<Mention[]>(
+      (earlier, mention) =>
+        mention.correctedMentionId === undefined
+          ? [...earlier, mention]
+          : [...removeLastSpokenAmount(earlier), mention],
+      [],
+    );
 }
 
 /** A completion outranks an order, and an order outranks its read-back. */
