@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import {Typography} from '@components/Typography';
+import {messages} from '@locales/messages';
+import {getBreakdownRows, type BreakdownRow} from '../helpers/getBreakdownRows';
+import type {PlanEditor} from '../hooks/usePlanEditor';
+import {usePlanPreview} from '../hooks/usePlanPreview';
+import {Caption, PlanPanel} from './PlanPanel';
+
+const {breakdown: text} = messages.crrt;
+
+/** How the pull was reached. Absent whenever the pull is. */
+export function BreakdownPanel({editor}: {editor: PlanEditor}) {
+  const preview = usePlanPreview(editor);
+  if (!preview.isValid || preview.result.status !== 'ready') {
+    return null;
+  }
+  const rows = getBreakdownRows(
+    preview.plan.window,
+    preview.result.calculation,
+  );
+  return (
+    <PlanPanel title={text.title}>
+      {rows.map(row => (
+        <Row key={row.label} {...row} />
+      ))}
+      {editor.bed.weightKg === null && <Caption>{text.noWeight}</Caption>}
+    </PlanPanel>
+  );
+}
+
+function Row({label, detail, value, isTotal = false}: BreakdownRow) {
+  const variant = isTotal ? 'titleMedium' : 'bodyLarge';
+  return (
+    <View
+      accessible
+      className={`flex-row gap-3 ${
+        isTotal ? 'border-t border-border pt-3' : ''
+      }`}>
+      <View className="flex-1">
+        <Typography variant={variant}>{label}</Typography>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </View>
+      <Typography
+        variant={variant}
+        isTabular
+        className="max-w-[50%] text-right">
+        {value}
+      </Typography>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {ActionButton} from '@components/ActionButton';
+import {ChoiceField} from '@components/form/ChoiceField';
+import {NumberField} from '@components/form/NumberField';
+import {TextField} from '@components/form/TextField';
+import {SheetLayout} from '@components/sheet/SheetLayout';
+import {useSheet} from '@components/sheet/useSheet';
+import {formatNumberInput} from '@helpers/formatNumber';
+import {messages} from '@locales/messages';
+import {namedLineFormSchema, type IoLineValues} from '../helpers/formSchemas';
+
+const {io: text} = messages.crrt;
+
+const DIRECTION_CHOICES = (['in', 'out'] as const).map(value => ({
+  value,
+  label: text.directions[value],
+}));
+
+/** Adds an intake or output that has its own name, such as a second chest tube. */
+export function NamedLineSheet({onAdd}: {onAdd: (line: IoLineValues) => void}) {
+  const {closeSheet} = useSheet();
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(namedLineFormSchema),
+    defaultValues: {name: '', rateMlH: '', direction: null},
+  });
+
+  const addLine = handleSubmit(({rateMlH, ...line}) => {
+    onAdd({...line, category: 'other', rateMlH: formatNumberInput(rateMlH)});
+    closeSheet();
+  });
+
+  return (
+    <SheetLayout
+      title={text.addLine}
+      hasUnsavedChanges={formState.isDirty}
+      footer={
+        <ActionButton isLarge label={messages.common.add} onPress={addLine} />
+      }>
+      <ChoiceField
+        control={control}
+        name="direction"
+        label={text.title}
+        isLabelHidden
+        choices={DIRECTION_CHOICES}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label={text.nameField}
+        placeholder={text.nameExample}
+      />
+      <NumberField
+        control={control}
+        name="rateMlH"
+        label={text.rateField}
+        unit="mL/h"
+      />
+    </SheetLayout>
+  );
+}

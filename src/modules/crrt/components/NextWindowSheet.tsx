@@ -1,0 +1,79 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {FormProvider, useForm} from 'react-hook-form';
+import {Divider} from 'react-native-paper';
+import {ActionButton} from '@components/ActionButton';
+import {NumberField} from '@components/form/NumberField';
+import {SheetLayout} from '@components/sheet/SheetLayout';
+import {useSheet} from '@components/sheet/useSheet';
+import {formatMessage} from '@helpers/formatMessage';
+import {useServices} from '@hooks/useServices';
+import {messages} from '@locales/messages';
+import type {Bed} from '@modules/beds/types';
+import {createGoalValues, nextWindowFormSchema} from '../helpers/formSchemas';
+import {applyNextWindow, getGivenVolumeIds} from '../helpers/planTransitions';
+import type {ActivePlan} from '../types';
+import {FieldGrid} from './FieldGrid';
+import {IncludedVolumesField} from './IncludedVolumesField';
+import {Caption} from './PlanPanel';
+import {BalanceFields, GoalFields} from './SignedFields';
+
+const {nextWindow: text, fields} = messages.crrt;
+
+type Props = {bed: Bed; plan: ActivePlan; onSave: (plan: ActivePlan) => void};
+
+export function NextWindowSheet({bed, plan, onSave}: Props) {
+  const {clock} = useServices();
+  const {closeSheet} = useSheet();
+  const form = useForm({
+    resolver: zodResolver(nextWindowFormSchema),
+    defaultValues: {
+      goal: createGoalValues(plan.window.goalNetMl),
+      balance: {sign: null, amount: '0'},
+      // The previous length is no default: that plan may have begun mid-window.
+      windowHours: '',
+      downtimeMin: '0',
+      includedVolumeIds: getGivenVolumeIds(plan),
+    },
+  });
+
+  const startWindow = form.handleSubmit(nextWindow => {
+    onSave(applyNextWindow(plan, nextWindow, clock.getNowMs()));
+    closeSheet();
+  });
+
+  return (
+    <SheetLayout
+      title={text.title}
+      subtitle={formatMessage(text.subtitle, {bed: bed.label})}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <ActionButton isLarge label={text.start} onPress={startWindow} />
+      }>
+      <FormProvider {...form}>
+        <GoalFields />
+        <FieldGrid>
+          <NumberField
+            control={form.control}
+            name="windowHours"
+            label={fields.hoursLeft}
+            unit="h"
+          />
+          <NumberField
+            control={form.control}
+            name="downtimeMin"
+            label={fields.downtime}
+            unit="min"
+          />
+        </FieldGrid>
+        <Divider />
+        <BalanceFields label={text.balanceField} />
+        <Caption>{text.balanceHint}</Caption>
+        <IncludedVolumesField
+          plan={plan}
+          label={text.volumes}
+          nowMs={clock.getNowMs()}
+        />
+      </FormProvider>
+    </SheetLayout>
+  );
+}

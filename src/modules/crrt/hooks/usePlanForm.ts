@@ -1,0 +1,55 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useMemo} from 'react';
+import {useForm, type UseFormReturn} from 'react-hook-form';
+import {useServices} from '@hooks/useServices';
+import {
+  createPlanFormValues,
+  planFormSchema,
+  type PlanFormOutput,
+  type PlanFormValues,
+} from '../helpers/planForm';
+import type {CrrtPlan} from '../types';
+import {useCrrtStore} from './useCrrtStore';
+
+export type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanFormOutput>;
+
+const resolver = zodResolver(planFormSchema);
+
+/** The form over `plan`. It resets when the saved values change, and keeps a draft while unmounted. */
+export function usePlanForm(plan: CrrtPlan): PlanForm {
+  const {drafts} = useCrrtStore();
+  const {clock} = useServices();
+  const values = useMemo(() => createPlanFormValues(plan), [plan]);
+  const form = useForm({resolver, values, mode: 'onChange'});
+  const {getValues, reset, setValue, trigger, watch} = form;
+  const {isDirty} = form.formState;
+  const bedId = plan.id;
+
+  useEffect(() => {
+    const draft = drafts.get(bedId);
+    if (draft) {
+      reset(draft, {keepDefaultValues: true});
+      trigger();
+    }
+  }, [bedId, drafts, reset, trigger]);
+
+  useEffect(() => {
+    drafts.delete(bedId);
+    return () => {
+      if (isDirty) {
+        drafts.set(bedId, getValues());
+      }
+    };
+  }, [bedId, drafts, getValues, isDirty]);
+
+  useEffect(() => {
+    const subscription = watch((_, {name}) => {
+      if (name === 'balance.amount') {
+        setValue('recordedAtMs', clock.getNowMs());
+      }
+    });
+    return subscription.unsubscribe;
+  }, [clock, setValue, watch]);
+
+  return form;
+}
