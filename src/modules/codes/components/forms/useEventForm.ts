@@ -1,0 +1,78 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import type {EventContent} from '../../eventContent';
+import {createEventSchema} from './createEventSchema';
+import {
+  getDoseKey,
+  getFormValues,
+  type EventFormValues,
+} from './eventFormValues';
+
+export type EventForm = ReturnType<typeof useEventForm>;
+
+type Options = {
+  /** The dose to prefill when the user switches to another drug or salt, in that drug's unit. */
+  getDefaultDose?: (drugId: string) => number | null;
+  /** Skips the second look for as long as the initial dose is unchanged. */
+  isInitialDoseConfirmed?: boolean;
+};
+
+/**
+ * The form of one event. `initialContent` fixes the event's type and prefills the
+ * fields; later values of it are ignored. Render `<EventFields form={form} />`,
+ * and give the main button `onPress={form.handleSubmit(content => ...)}`.
+ */
+export function useEventForm(
+  initialContent: EventContent,
+  {getDefaultDose, isInitialDoseConfirmed = false}: Options = {},
+) {
+  const [initial] = useState(initialContent);
+  const {control, formState, handleSubmit, setValue, trigger, watch} = useForm<
+    EventFormValues,
+    unknown,
+    EventContent
+  >({
+    defaultValues: {
+      ...getFormValues(initial),
+      confirmedDoseKey:
+        isInitialDoseConfirmed && initial.type === 'drug'
+          ? getDoseKey(initial)
+          : null,
+    },
+    resolver: (formValues, ...parameters) =>
+      zodResolver(createEventSchema(initial, formValues.catalogId))(
+        formValues,
+        ...parameters,
+      ),
+  });
+  const values = watch();
+  const parsed = createEventSchema(initial, values.catalogId).safeParse(values);
+
+  function updateValues(changes: Partial<EventFormValues>) {
+    for (const name of Object.keys(changes) as (keyof EventFormValues)[]) {
+      setValue(name, {...values, ...changes}[name], {shouldDirty: true});
+    }
+    if (formState.isSubmitted) {
+      trigger();
+    }
+  }
+
+  return {
+    initial,
+    /** What submitting would give now, or null while a field is invalid. For a button's label. */
+    content: parsed.data ?? null,
+    isDirty: formState.isDirty,
+    /** Shows the errors, or passes the content to its callback. */
+    handleSubmit,
+    control,
+    values,
+    updateValues,
+    getDefaultDose,
+    /** Set from a rejected submission for as long as the dose is implausible and unconfirmed. */
+    doseWarning: formState.isSubmitted
+      ? parsed.error?.issues.find(({path}) => path[0] === 'confirmedDoseKey')
+          ?.message
+      : undefined,
+  };
+}
