@@ -1,4 +1,6 @@
 import {Subscription} from 'rxjs';
+import {connectVoice} from '@modules/voice/observables/connectVoice';
+import {connectVoiceGaps} from '@modules/voice/observables/connectVoiceGaps';
 import {connectWatch} from '@modules/watch/observables/connectWatch';
 import type {Services} from '@services/Services';
 import {combineAlerts} from './alerts/combineAlerts';
@@ -23,6 +25,9 @@ export function connectStores(
   subscription.add(alertAnnouncer.connectAlerts(alerts$));
   subscription.add(connectNotifications(services, alerts$));
   subscription.add(connectCodeFeedback(services, codeStore));
+  subscription.add(stores.metronome.connect());
+  subscription.add(connectVoiceGaps({...services, ...stores}));
+  subscription.add(connectVoice({...services, ...stores}));
   subscription.add(connectWatch({...services, ...stores}));
   return subscription;
 }

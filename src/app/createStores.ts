@@ -1,6 +1,7 @@
 import {createBagStore} from '@modules/bags/observables/createBagStore';
 import {createBedStore} from '@modules/beds/observables/createBedStore';
 import {createCodeStore} from '@modules/codes/observables/createCodeStore';
+import {createMetronome} from '@modules/codes/observables/createMetronome';
 import {createCrrtStore} from '@modules/crrt/observables/createCrrtStore';
 import {createDripPresetStore} from '@modules/drips/observables/createDripPresetStore';
 import {createReminderStore} from '@modules/reminders/observables/createReminderStore';
@@ -14,17 +15,19 @@ export type Stores = ReturnType<typeof createStores>;
 
 /** Loads the stored state. Nothing listens or fires until `connectStores`. */
 export function createStores(services: Services) {
-  const {clock, createId, storage} = services;
+  const {clock, createId, soundPlayer, storage} = services;
   const repository = createRepository(storage, clock);
   const settingsStore = createSettingsStore(repository);
   const bedStore = createBedStore({repository, createId});
   const common = {repository, clock, createId, settingsStore};
+  const codeStore = createCodeStore(common);
   const bagStore = createBagStore({...common, bedStore});
 
   return {
     repository,
     settingsStore,
-    codeStore: createCodeStore(common),
+    codeStore,
+    metronome: createMetronome({soundPlayer, codeStore}),
     voiceSession: createVoiceSession(services),
     bedStore,
     bagStore,

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {BagStoreContext} from '@modules/bags/hooks/useBagStore';
 import {BedStoreContext} from '@modules/beds/hooks/useBedStore';
 import {CodeStoreContext} from '@modules/codes/hooks/useCodeStore';
+import {MetronomeContext} from '@modules/codes/hooks/useMetronome';
 import {CrrtStoreContext} from '@modules/crrt/hooks/useCrrtStore';
 import {DripPresetStoreContext} from '@modules/drips/hooks/useDripPresetStore';
 import {ReminderStoreContext} from '@modules/reminders/hooks/useReminderStore';
@@ -21,7 +22,9 @@ export function StoreProviders({stores, children}: Props) {
               <DripPresetStoreContext value={stores.dripPresetStore}>
                 <CrrtStoreContext value={stores.crrtStore}>
                   <ReminderStoreContext value={stores.reminderStore}>
-                    {children}
+                    <MetronomeContext value={stores.metronome}>
+                      {children}
+                    </MetronomeContext>
                   </ReminderStoreContext>
                 </CrrtStoreContext>
               </DripPresetStoreContext>

@@ -2,6 +2,8 @@ import {BehaviorSubject, Subject, type Subscription} from 'rxjs';
 import type {CancelTimer} from '@services/Clock';
 import type {Services} from '@services/Services';
 import type {SpeechErrorCode, SpeechEvent} from '@services/SpeechRecognizer';
+import {getBiasPhrases} from '../helpers/getBiasPhrases';
+import {parseTranscript} from '../helpers/parseTranscript';
 
 /** By the count of consecutive sessions that ended early. The last delay repeats. */
 const RESTART_DELAYS_MS = [0, 250, 1000, 2000, 4000];
@@ -15,7 +17,7 @@ const PERMANENT_ERROR_CODES: readonly SpeechErrorCode[] = [
 
 /** An error code means that voice was requested and is not working. */
 export type VoiceStatus = 'off' | 'starting' | 'listening' | SpeechErrorCode;
-export type Transcript = {text: string; isFinal: boolean};
+export type Transcript = {text: string; isLogged: boolean};
 export type FinalResult = {text: string; endedAtMs: number};
 
 export type VoiceSession = ReturnType<typeof createVoiceSession>;
@@ -29,7 +31,7 @@ export function createVoiceSession({
   const transcript$ = new BehaviorSubject<Transcript | null>(null);
   const finalResults$ = new Subject<FinalResult>();
   const volumeLevels$ = new Subject<number>();
-  /** The microphone toggle of the active code. */
+  /** The microphone toggle of Live Code and Try voice. */
   const isMicrophoneOn$ = new BehaviorSubject(false);
 
   let language = '';
@@ -41,7 +43,7 @@ export function createVoiceSession({
   function startRecognizer() {
     cancelRestart?.();
     startedAtMs = clock.getNowMs();
-    speechRecognizer.start(language, []);
+    speechRecognizer.start(language, getBiasPhrases());
   }
 
   function restartRecognizer(errorCode: SpeechErrorCode | null) {
@@ -70,10 +72,9 @@ export function createVoiceSession({
       case 'volume':
         return volumeLevels$.next(event.level);
       case 'partial':
-        return transcript$.next({text: event.text, isFinal: false});
+        return transcript$.next({text: event.text, isLogged: false});
       case 'final':
         earlyEndCount = 0;
-        transcript$.next({text: event.text, isFinal: true});
         return finalResults$.next(event);
       case 'end':
         return restartRecognizer(null);
@@ -99,6 +100,8 @@ export function createVoiceSession({
 
   function startListening(speechLanguage: string) {
     stopListening();
+    // The first parse builds the lexicon; it must not delay the first event.
+    parseTranscript('', {isTyped: false});
     language = speechLanguage;
     earlyEndCount = 0;
     subscription = speechRecognizer.events$.subscribe(handleSpeechEvent);
