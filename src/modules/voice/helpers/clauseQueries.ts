@@ -23,6 +23,13 @@ export function hasQuantity({terms}: Clause): boolean {
   return terms.some(term => term.quantity);
 }
 
-export function countUnknownWords({terms}: Clause): number {
-  return terms.filter(term => term.tags.unknown).length;
+/** Ignores a phrase that only adds detail after the head: "AF with a wide QRS". */
+export function countUnknownWords({terms, head}: Clause): number {
+  const detailIndex = terms.findIndex(
+    ({tags, start}) => head && start > head.start && tags.detail,
+  );
+  return terms.filter(
+    (term, index) =>
+      term.tags.unknown && (detailIndex < 0 || index < detailIndex),
+  ).length;
 }

@@ -39,6 +39,8 @@ function endsPhrase(terms: readonly Term[], index: number): boolean {
       next.tags.unknown ||
       next.tags.determiner ||
       next.tags.topic ||
+      (next.concept?.type === 'charge' &&
+        !findNext(terms, index + 1, t => t.tags.filler)?.quantity) ||
       isDrug(next) ||
       isDoseOfDrug(terms, index + 1)
     )

@@ -77,14 +77,15 @@ export function findSimilarDrug(letters: string): string | undefined {
     return undefined;
   }
   const {candidate, editCount} = best;
-  const maxDifference =
-    candidate.sound === sound
-      ? MAX_HOMOPHONE_DIFFERENCE
-      : MAX_SPELLING_DIFFERENCE;
+  const isHomophone = candidate.sound === sound;
+  const maxDifference = isHomophone
+    ? MAX_HOMOPHONE_DIFFERENCE
+    : MAX_SPELLING_DIFFERENCE;
   const hasRival = others.some(
     other =>
       other.candidate.drugId !== candidate.drugId &&
-      other.editCount <= editCount + 1,
+      other.editCount <=
+        editCount + (isHomophone && other.candidate.sound !== sound ? 0 : 1),
   );
   return editCount <= maxDifference * candidate.letters.length && !hasRival
     ? candidate.name

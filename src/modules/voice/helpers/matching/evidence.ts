@@ -42,22 +42,29 @@ export function hasVerbOf(
   );
 }
 
+export function isDefinite({terms, head}: Statement): boolean {
+  return terms[terms.indexOf(head) - 1]?.tags.definite === true;
+}
+
 /** Only the name and its details: "second epi, IV", but not "the epi" or "epi works". */
 export function isBareName({terms, head}: Statement): boolean {
-  const hasOrdinal = terms.some(term => term.ordinal);
-  return terms.every(
-    term =>
-      term === head ||
-      !(
-        term.tags.unknown ||
-        term.tags.equipment ||
-        term.tags.topic ||
-        (isVerb(term) && !term.tags.descriptor) ||
-        // "That's the third epi" is a report.
-        (!hasOrdinal &&
-          (term.tags.subject || term.tags.copula || term.tags.definite))
-      ),
-  );
+  // "That's the third epi" is a report.
+  const isOrdinalReport =
+    terms.some(term => term.ordinal) &&
+    !terms.some(({tags}) => tags.subject && !tags.pronoun);
+  return terms.every(term => {
+    const {tags} = term;
+    const isSentencePart =
+      term.start < head.start
+        ? !isOrdinalReport && (tags.subject || tags.copula || tags.definite)
+        : tags.subject || tags.copula;
+    const isForeign =
+      tags.unknown ||
+      tags.equipment ||
+      tags.topic ||
+      (isVerb(term) && !tags.descriptor);
+    return term === head || !(isSentencePart || isForeign);
+  });
 }
 
 /** A bare name is a report if the vocabulary says so, or if it was typed. */

@@ -45,7 +45,15 @@ function findDose(statement: Statement): Quantity | undefined {
   const isBesideHead = (term: Term) =>
     [findPrevious, findNext].some(
       find =>
-        find(terms, terms.indexOf(term), t => t.tags.of || t.route) === head,
+        find(
+          terms,
+          terms.indexOf(term),
+          t =>
+            t.tags.of ||
+            t.route ||
+            t.tags.inertNumber ||
+            t.quantity?.unit === 'percent',
+        ) === head,
     );
   return (
     doses.find(term => term.tags.corrected) ??

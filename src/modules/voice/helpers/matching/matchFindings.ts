@@ -17,6 +17,7 @@ import {
   createRecord,
   findVerbs,
   hasVerbOf,
+  isDefinite,
   standsAlone,
   type Matcher,
   type Statement,
@@ -34,15 +35,19 @@ const MAX_CELSIUS = 45;
 function isStated(statement: Statement): boolean {
   const {terms, head} = statement;
   const headIndex = terms.indexOf(head);
-  const isDefinition =
-    terms[headIndex + 1]?.tags.copula && terms[headIndex + 2]?.tags.article;
+  const complement = terms[headIndex + 1]?.tags.copula
+    ? terms[headIndex + 2]
+    : undefined;
+  const isDefinition = complement?.tags.article || complement?.tags.descriptor;
   const before = findPrevious(
     terms,
     headIndex,
     t => isModifier(t) && !t.tags.subject,
   );
   const isPredicate =
-    before?.tags.copula || before?.tags.pointer || before?.tags.present;
+    before?.tags.copula ||
+    (before?.tags.pointer && before !== terms[0]) ||
+    before?.tags.present;
   return (
     !isDefinition &&
     (countUnknownWords(statement) === 0 ||
@@ -60,7 +65,9 @@ export const matchRhythm: Matcher = statement => {
 export const matchPulse: Matcher = statement => {
   // A pulse during compressions is not spontaneous, and "you feel a pulse" asks for one.
   const isEvent =
-    hasVerbOf(statement, ['possess', 'palpate']) &&
+    (hasVerbOf(statement, ['palpate']) ||
+      (hasVerbOf(statement, ['possess']) && !isDefinite(statement))) &&
+    !statement.verbs.some(({tags}) => tags.observe && !tags.palpate) &&
     !hasTag(statement, 'duringCpr') &&
     !hasTag(statement, 'addressee');
   return isEvent

@@ -1,4 +1,7 @@
-import {createShockContent} from '@modules/codes/helpers/createContent';
+import {
+  createFluidContent,
+  createShockContent,
+} from '@modules/codes/helpers/createContent';
 import type {VoiceCommand} from '../../types';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {ClassifiedClause, Term} from '../lexicon/types';
@@ -9,8 +12,7 @@ import {
   isPlainFiller,
 } from '../termQueries';
 import {createRecord, findVerbs, getMentionKind} from './evidence';
-import {getVolumeMl} from './matchInterventions';
-import {isEnergy} from './plausibility';
+import {getVolumeMl, isEnergy, isVolume} from './plausibility';
 
 /** "200 joules delivered" is a shock; "200 joules" alone selects the energy. */
 function matchEnergy(clause: ClassifiedClause, term: Term): VoiceCommand[] {
@@ -73,7 +75,12 @@ export function matchFragment(clause: ClassifiedClause): VoiceCommand[] {
       clause.blocker !== 'negation' || hasTag(clause, 'prohibition');
     return isWish ? [] : [{kind: 'scratch'}];
   }
-  const energy = clause.terms.find(term => term.quantity?.unit === 'J');
+  const isDelivery =
+    hasTag(clause, 'shockVerb') && countUnknownWords(clause) === 0;
+  const energy = clause.terms.find(
+    ({quantity}) =>
+      quantity?.unit === 'J' || (isDelivery && quantity && isEnergy(quantity)),
+  );
   if (energy) {
     return matchEnergy(clause, energy);
   }
@@ -81,6 +88,18 @@ export function matchFragment(clause: ClassifiedClause): VoiceCommand[] {
     return [];
   }
   const amount = clause.terms.find(isAmount);
+  // Only fluids come in liters: "a liter wide open".
+  if (
+    amount?.quantity?.unit === 'L' &&
+    isVolume(amount.quantity) &&
+    findVerbs(clause, ['infuse', 'administer']).length > 0
+  ) {
+    const content = createFluidContent(
+      'unspecifiedFluid',
+      getVolumeMl(amount.quantity),
+    );
+    return [createRecord(clause, content)];
+  }
   if (amount) {
     return matchDose(clause, amount);
   }

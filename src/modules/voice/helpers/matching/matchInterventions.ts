@@ -9,29 +9,27 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {findLast} from '@modules/codes/helpers/findLast';
 import {countUnknownWords, hasTag} from '../clauseQueries';
-import type {Clause, Quantity} from '../lexicon/types';
+import type {Clause} from '../lexicon/types';
 import {
   createRecord,
   findVerbs,
   hasVerbOf,
   isBareName,
+  isDefinite,
   standsAlone,
   type Matcher,
   type Statement,
 } from './evidence';
-import {isEnergy, isVolume, MIN_FLUID_ML} from './plausibility';
+import {getVolumeMl, isEnergy, isVolume, MIN_FLUID_ML} from './plausibility';
 
-const ML_PER_LITER = 1000;
+/** A smaller bare number counts bags or units: "two of saline". */
+const MIN_FLUSH_ML = 5;
 
 export function findEnergy({terms}: Clause): number | undefined {
   return findLast(
     terms,
     ({quantity}) => quantity !== undefined && isEnergy(quantity),
   )?.quantity?.value;
-}
-
-export function getVolumeMl({value, unit}: Quantity): number {
-  return unit === 'L' ? Math.round(value * ML_PER_LITER) : value;
 }
 
 export function createShockRecord(statement: Statement) {
@@ -76,7 +74,15 @@ export const matchFluid: Matcher = statement => {
     ({quantity}) => quantity && isVolume(quantity),
   )?.quantity;
   const volumeMl = volume && getVolumeMl(volume);
-  const isFlush = volumeMl !== undefined && volumeMl < MIN_FLUID_ML;
+  const isFlush = volume
+    ? getVolumeMl(volume) < MIN_FLUID_ML
+    : statement.terms.some(
+        ({quantity}, index) =>
+          quantity &&
+          !quantity.unit &&
+          quantity.value >= MIN_FLUSH_ML &&
+          statement.terms[index + 1]?.tags.of,
+      );
   const hasAmount = statement.terms.some(
     ({quantity}) =>
       quantity && (quantity === volume || quantity.unit === 'units'),
@@ -119,10 +125,12 @@ export const matchPulseCheck: Matcher = statement => {
   const isEvent =
     hasVerbOf(statement, ['perform', 'start']) ||
     (hasVerbOf(statement, ['stop']) && hasTag(statement, 'topic')) ||
-    (statement.verbs.length === 0 &&
+    (!hasVerbOf(statement, ['stop']) &&
       !hasTag(statement, 'definite') &&
       countUnknownWords(statement) <= 1);
-  const isOver = statement.verbs.some(verb => verb.tags.completion);
+  const isOver = statement.verbs.some(
+    verb => verb.tags.completion && verb.start > statement.head.start,
+  );
   return isEvent && !isOver
     ? [createRecord(statement, createPulseCheckContent())]
     : [];
@@ -144,9 +152,7 @@ function isAtSite(statement: Statement): boolean {
 export const matchAccess: Matcher = statement => {
   // "I've got an IO" reports one; "I've got the IO" holds the kit.
   const isPossessed =
-    hasVerbOf(statement, ['possess']) &&
-    !statement.terms[statement.terms.indexOf(statement.head) - 1]?.tags
-      .definite;
+    hasVerbOf(statement, ['possess']) && !isDefinite(statement);
   const isEvent =
     hasVerbOf(statement, ['place', 'start', 'perform']) ||
     isPossessed ||

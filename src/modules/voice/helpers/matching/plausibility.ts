@@ -11,6 +11,7 @@ const MIN_BARE_ENERGY_J = 50;
 /** A smaller volume is a flush. */
 export const MIN_FLUID_ML = 50;
 const MAX_FLUID_ML = 5000;
+const ML_PER_LITER = 1000;
 
 /** True if the dose is within the drug's range, widened by the factor `tolerance`. */
 export function isPlausibleDose(
@@ -38,9 +39,19 @@ export function isEnergy({value, unit}: Quantity): boolean {
   );
 }
 
+export function getVolumeMl({value, unit}: Quantity): number {
+  return unit === 'L' ? Math.round(value * ML_PER_LITER) : value;
+}
+
 export function isVolume({value, unit, per}: Quantity): boolean {
-  const isBareVolume = !unit && value >= MIN_FLUID_ML && value <= MAX_FLUID_ML;
-  return !per && value > 0 && (unit === 'mL' || unit === 'L' || isBareVolume);
+  const volumeMl = getVolumeMl({value, unit});
+  const hasVolumeUnit = unit === 'mL' || unit === 'L';
+  return (
+    !per &&
+    volumeMl > 0 &&
+    volumeMl <= MAX_FLUID_ML &&
+    (hasVolumeUnit || (!unit && value >= MIN_FLUID_ML))
+  );
 }
 
 /** True if `quantity` could be the dose, energy or value of the concept `head`. */

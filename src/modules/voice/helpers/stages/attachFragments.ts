@@ -35,9 +35,7 @@ function isProForm(term: Term): boolean {
 const isRetraction: Rule = (_clause, fragment) =>
   hasTag(fragment, 'retraction') ||
   (fragment.terms.every(isProForm) &&
-    fragment.terms.some(
-      ({tags}) => tags.failure || (tags.negation && !tags.no),
-    ));
+    fragment.terms.some(({tags}) => tags.failure || tags.denial));
 
 /** "That's VF, isn't it" and "epi's in, right?". */
 const isQuestionTag: Rule = (_clause, fragment) =>
@@ -94,6 +92,9 @@ const isTimeAdverbial: Rule = (clause, fragment) => {
     return false;
   }
   const isPhrase = !hasTag(fragment, 'subject') && !hasTag(fragment, 'copula');
+  if (fragment.link === 'none' && fragment.terms[0]?.tags.frequency) {
+    return true;
+  }
   if (blocker === 'future') {
     return isPhrase && !isCompleted(clause) && !isFinding(clause.head);
   }

@@ -1,3 +1,4 @@
+import {findLast} from '@modules/codes/helpers/findLast';
 import {hasVerb} from '../clauseQueries';
 import type {ClassifiedClause, Clause, Term} from '../lexicon/types';
 import {hasDoseUnit, isDrugOrFluid, isVerb} from '../termQueries';
@@ -15,7 +16,14 @@ function findVerbs({terms, head}: Clause): Term[] {
     const end = hasDose ? -1 : side.findIndex(term => term.tags.unknown);
     return (end < 0 ? side : side.slice(0, end)).filter(isVerb);
   };
-  const leading = collect(terms.slice(0, headIndex).reverse());
+  // An order does not reach across a copula: "what you do is shock".
+  const copula = findLast(
+    terms.slice(0, headIndex),
+    term => term.tags.copula === true,
+  );
+  const leading = collect(terms.slice(0, headIndex).reverse()).filter(
+    verb => !(head && copula && verb.tags.order && verb.start < copula.start),
+  );
   return [
     // Before its noun, "in" is a preposition.
     ...leading.filter(term => !head || !term.tags.pointer),

@@ -1,7 +1,7 @@
-import {hasQuantity, isCompleted} from '../clauseQueries';
+import {hasQuantity, hasTag, isCompleted} from '../clauseQueries';
 import type {Blocker, Clause, Tag} from '../lexicon/types';
 import {isPlausibleQuantity} from '../matching/plausibility';
-import {findPrevious, isDrug, isModifier} from '../termQueries';
+import {findNext, findPrevious, isDrug, isModifier} from '../termQueries';
 
 /** In order of precedence: "did we hold the epi" is a question, and cancels nothing. */
 const BLOCKING_TAGS: readonly (readonly [Tag, Blocker])[] = [
@@ -48,7 +48,7 @@ function isPastState(clause: Clause): boolean {
   const {terms, head} = clause;
   const pastIndex = terms.findIndex(term => term.tags.past);
   if (!head || pastIndex < 0) {
-    return false;
+    return pastIndex >= 0;
   }
   const isResult = head.concept?.type === 'diagnostic' && hasQuantity(clause);
   const isPassive =
@@ -71,7 +71,44 @@ function isTopic({terms, head}: Clause): boolean {
   // "Stop for a pulse check" orders the check.
   const isPurpose =
     head.concept?.type === 'pulseCheck' && terms.some(term => term.tags.stop);
-  return preposition?.tags.topic === true && !isPurpose;
+  // "Thirty seconds to pulse check" counts down to it.
+  const isAwaited =
+    preposition?.tags.infinitive &&
+    terms[terms.indexOf(preposition) - 1]?.quantity?.unit === 'duration';
+  return Boolean((preposition?.tags.topic && !isPurpose) || isAwaited);
+}
+
+/** "Press the button to deliver a shock" states a purpose. */
+function isInfinitive({terms}: Clause): boolean {
+  return terms.some(
+    ({tags, concept}, index) =>
+      (tags.order || concept?.mood === 'order') &&
+      terms[index - 1]?.tags.infinitive,
+  );
+}
+
+/** "Give the amio to Tom" and "put the tube on the table" move an object. */
+function isHandover({terms, head}: Clause): boolean {
+  const headIndex = head ? terms.indexOf(head) : -1;
+  return Boolean(
+    terms[headIndex - 1]?.tags.definite &&
+      terms[headIndex + 1]?.tags.preposition &&
+      findNext(terms, headIndex + 1, isModifier)?.tags.unknown &&
+      terms.some(({tags}) => tags.order && (tags.administer || tags.place)),
+  );
+}
+
+/** "We give epi" states a practice; "we gave epi" and "let's give epi" do not. */
+function isHabit(clause: Clause): boolean {
+  const {terms} = clause;
+  const subjectIndex = terms.findIndex(term => term.tags.speakers);
+  const verb = subjectIndex < 0 ? undefined : findNext(terms, subjectIndex);
+  return Boolean(
+    verb?.tags.order &&
+      !verb.tags.place &&
+      !verb.tags.auxiliary &&
+      !hasTag(clause, 'present'),
+  );
 }
 
 /** Finds why a clause, read alone, is neither a report nor an order. */
@@ -82,6 +119,12 @@ export function findBlocker(clause: Clause): Blocker | undefined {
   }
   if (isTally(clause) || isPastState(clause)) {
     return 'history';
+  }
+  if (isInfinitive(clause) || isHandover(clause)) {
+    return 'preparation';
+  }
+  if (isHabit(clause)) {
+    return 'doubt';
   }
   return isTopic(clause) ? 'topic' : undefined;
 }

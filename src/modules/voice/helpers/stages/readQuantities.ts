@@ -53,9 +53,15 @@ function readQuantity(
   const tags = terms[index]?.tags;
   // "A milligram" and "another gram" are one unit.
   const isOneUnit = (tags?.article || tags?.repeat) && terms[index + 1]?.unit;
-  const number = isOneUnit
-    ? {value: 1, nextIndex: index + 1}
-    : readNumber(terms, index);
+  // So is "gram of mag", whose article the recognizer dropped.
+  const isUnitAlone =
+    tags?.singularUnit &&
+    terms[index + 1]?.tags.of &&
+    !terms[index - 1]?.ordinal;
+  const number =
+    isOneUnit || isUnitAlone
+      ? {value: 1, nextIndex: isOneUnit ? index + 1 : index}
+      : readNumber(terms, index);
   if (!number) {
     return undefined;
   }

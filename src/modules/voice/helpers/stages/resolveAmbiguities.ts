@@ -17,6 +17,9 @@ import {
 /** Returns the term with one meaning chosen, or undefined if the rule does not apply. */
 type Rule = (term: Term, index: number, terms: Term[]) => Term | undefined;
 
+const MAX_SHOCK_NUMBER = 12;
+const IV_GAUGES = [14, 16, 18, 20, 22, 24];
+
 function retag({start, end}: Term, tags: Tags): Term {
   return {start, end, tags};
 }
@@ -31,7 +34,7 @@ const resolveIn: Rule = (term, index, terms) => {
   ) {
     return retag(term, {future: true});
   }
-  const noun = terms[index + 2];
+  const noun = findNext(terms, index, t => isModifier(t) && !t.site && !t.side);
   const subject = findPrevious(
     terms,
     index,
@@ -45,6 +48,7 @@ const resolveIn: Rule = (term, index, terms) => {
     (noun?.tags.unknown ||
       noun?.tags.equipment ||
       noun?.tags.request ||
+      (noun?.concept?.type === 'airway' && subject.concept.type === 'fluid') ||
       noun?.unit);
   return isElsewhere
     ? retag(term, {readiness: true})
@@ -207,7 +211,89 @@ const resolveWeakVerb: Rule = (term, index, terms) =>
     ? retag(term, {unknown: true})
     : undefined;
 
+/** "Two minutes, then a rhythm check" postpones the check. */
+const resolveThen: Rule = (term, index, terms) =>
+  term.tags.then &&
+  findPrevious(terms, index, t => t.tags.comma)?.quantity?.unit === 'duration'
+    ? retag(term, {future: true, opener: true, embedding: true})
+    : undefined;
+
+/** "An 18 in the left AC" names an IV by its gauge. */
+const resolveGauge: Rule = (term, index, terms) => {
+  const {quantity} = term;
+  const isGauge =
+    quantity &&
+    !quantity.unit &&
+    IV_GAUGES.includes(quantity.value) &&
+    terms[index + 1]?.tags.pointer &&
+    !findPrevious(terms, index, isModifier)?.concept &&
+    findNext(terms, index + 1, t => !t.site && isModifier(t))?.site;
+  const concept = {type: 'access', id: 'iv', isGeneric: true} as const;
+  return isGauge ? {...retag(term, {}), concept} : undefined;
+};
+
+/** "Shocked once" counts; "once he's shocked" is a condition. */
+const resolveOnce: Rule = (term, index, terms) => {
+  const previous = findPrevious(terms, index);
+  const next = terms[index + 1];
+  const isCount =
+    term.tags.once &&
+    (previous?.concept?.mood === 'completion' || previous?.tags.completion) &&
+    (!next || isSeparator(next) || next.tags.filler);
+  return isCount ? retag(term, {history: true}) : undefined;
+};
+
+/** In "chest rise with bagging" and "bagging is easy", the verb is a noun. */
+const resolveGerund: Rule = (term, index, terms) =>
+  term.concept?.mood === 'progress' &&
+  (terms[index - 1]?.tags.preposition ||
+    terms[index - 1]?.tags.topic ||
+    terms[index + 1]?.tags.copula)
+    ? {...term, concept: {...term.concept, mood: undefined, standsAlone: false}}
+    : undefined;
+
+/** "Next epi is in" reports a dose; "next epi is in two minutes" plans one. */
+const resolveNext: Rule = (term, index, terms) => {
+  if (!term.tags.next) {
+    return undefined;
+  }
+  const isSkipped = (t: Term) =>
+    t.concept ||
+    t.tags.descriptor ||
+    t.tags.of ||
+    t.tags.copula ||
+    hasDoseUnit(t.quantity);
+  const verbIndex = findNeighborIndex(terms, index, 1, isSkipped);
+  const verb = terms[verbIndex];
+  const after = terms[verbIndex + 1];
+  const isReported =
+    (verb?.tags.pointer || (verb?.tags.administer && !verb.tags.order)) &&
+    (!after || isSeparator(after) || after.tags.present);
+  const isOrderedNow = terms[index - 1]?.tags.administer && verb?.tags.present;
+  return isReported || isOrderedNow
+    ? retag(term, {opener: true, repeat: true})
+    : undefined;
+};
+
+/** "Shock two" is the second shock. */
+const resolveShockNumber: Rule = (term, index, terms) => {
+  const {quantity} = term;
+  const isOrdinal =
+    quantity &&
+    !quantity.unit &&
+    quantity.value <= MAX_SHOCK_NUMBER &&
+    terms[index - 1]?.concept?.type === 'shock' &&
+    !terms[index + 1]?.tags.of;
+  return isOrdinal ? {...retag(term, {}), ordinal: quantity.value} : undefined;
+};
+
 const RULES = [
+  resolveNext,
+  resolveShockNumber,
+  resolveOnce,
+  resolveGerund,
+  resolveThen,
+  resolveGauge,
   resolveIn,
   resolveEquipment,
   resolveBolus,

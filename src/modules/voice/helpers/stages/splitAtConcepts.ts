@@ -40,7 +40,7 @@ function isLeading(term: Term): boolean {
       tags.alternative ||
       tags.negation ||
       tags.possess ||
-      (tags.observe && !tags.trailing),
+      (tags.observe && !tags.place && !tags.trailing),
   );
 }
 

@@ -53,7 +53,7 @@ const FORWARD_SCOPES: Record<Blocker, Scope> = {
     target.head?.concept?.type !== 'pulseCheck' &&
     (source.head !== undefined ||
       hasTag(source, 'history') ||
-      !source.terms.some(t => t.tags.past)),
+      isCoordinated(target)),
   question: (source, target) =>
     isCoordinated(target) ||
     (target.isContinuation === true && !hasTag(target, 'copula')) ||
@@ -70,9 +70,15 @@ const FORWARD_SCOPES: Record<Blocker, Scope> = {
   preparation: (source, target) =>
     isListItem(source, target) && isSameList(source, target),
   negation: (source, target) =>
-    target.link === 'conjunction' &&
     source.head !== undefined &&
-    isListItem(source, target),
+    (target.link === 'conjunction'
+      ? isListItem(source, target)
+      : // "Don't shock asystole".
+        target.isContinuation === true &&
+        hasTag(source, 'prohibition') &&
+        isFinding(target.head) &&
+        !isFinding(source.head) &&
+        !hasVerb(target)),
   topic: (source, target) =>
     target.link === 'conjunction' && isListItem(source, target),
 };

@@ -4,6 +4,7 @@ import type {Token} from '../lexicon/types';
 const TOKEN_PATTERN = new RegExp(
   [
     /(?:[a-z]\.){2,}(?:[a-z]\b)?|[a-z]\.[a-z]\b/, // initials: P.E.A.
+    /\ba-line\b/, // the hyphen is all that tells it from "a line"
     /[a-zµμà-öø-ÿ]+(?:['’][a-z]+)?/, // a word, with its contraction
     /\d{1,2}:\d\d(?![\d,]\d|\d)/, // a clock time
     /[1-9]\d{0,2}(?:,\d{3})+(?!\d)/, // grouped thousands
