@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@helpers/timeUnits';
 import type {EventContent} from '@modules/codes/eventContent';
 import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
-import {findLastSpokenMention} from '@modules/codes/helpers/findLastSpokenMention';
+import {getSpokenMentions} from '@modules/codes/helpers/spokenMentions';
 import type {LogEvent} from '@modules/codes/types';
 import type {RecordCommand, SpokenDose} from '../types';
 import {
@@ -30,14 +30,17 @@ export function hasAmountField({type}: EventContent): boolean {
   return type === 'drug' || type === 'fluid' || type === 'shock';
 }
 
-export function findRecentMention(
+/** Newest first. */
+export function getRecentMentions(
   events: readonly LogEvent[],
   spokenAtMs: number,
   windowMs: number,
-  isEligible?: (event: LogEvent) => boolean,
 ) {
-  const recentEvents = events.slice(-RECENT_EVENT_COUNT);
-  return findLastSpokenMention(recentEvents, spokenAtMs, windowMs, isEligible);
+  return getSpokenMentions(
+    events.slice(-RECENT_EVENT_COUNT),
+    spokenAtMs,
+    windowMs,
+  );
 }
 
 /** Keeps a stray number ("thirty", a room number) from becoming a dose. */

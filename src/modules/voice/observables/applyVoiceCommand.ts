@@ -6,13 +6,14 @@ import {
   isUnconfirmedOrder,
 } from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
+import {findDoseTarget} from '@modules/codes/helpers/spokenMentions';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';
 import {
   applyPendingAmount,
   canTakeDose,
-  findRecentMention,
   FOLLOW_UP_WINDOW_MS,
+  getRecentMentions,
   hasAmountField,
   REFERENCE_WINDOW_MS,
   type PendingAmounts,
@@ -46,10 +47,12 @@ function recordContent(
 function findLastMention(
   {store, spokenAtMs}: Utterance,
   windowMs: number,
-  isEligible?: (event: LogEvent) => boolean,
+  isEligible: (event: LogEvent) => boolean = () => true,
 ) {
   const {events} = store.log$.value;
-  return findRecentMention(events, spokenAtMs, windowMs, isEligible);
+  return getRecentMentions(events, spokenAtMs, windowMs).find(({event}) =>
+    isEligible(event),
+  );
 }
 
 function replaceDose(
@@ -58,7 +61,16 @@ function replaceDose(
   isCorrection: boolean,
 ): boolean {
   const spokenDose = {...dose, isCorrection, spokenAtMs, rawTranscript};
-  return store.replaceLastSpokenDose(spokenDose) !== null;
+  const {events} = store.log$.value;
+  const target = findDoseTarget(
+    getRecentMentions(events, spokenAtMs, FOLLOW_UP_WINDOW_MS),
+    spokenDose,
+  );
+  return (
+    target !== null &&
+    canTakeDose(target.content, dose, isCorrection) &&
+    store.replaceLastSpokenDose(spokenDose) !== null
+  );
 }
 
 function applyRecord(utterance: Utterance, command: CommandOfKind<'record'>) {
@@ -128,10 +140,7 @@ function applyDose(utterance: Utterance, command: CommandOfKind<'dose'>) {
     pending.charge = {energyJ: dose.value, spokenAtMs};
     return false;
   }
-  const isReplaced =
-    last !== undefined &&
-    canTakeDose(last.mention.content, dose, isCorrection) &&
-    replaceDose(utterance, dose, isCorrection);
+  const isReplaced = replaceDose(utterance, dose, isCorrection);
   const isCompleted =
     mentionKind === 'completion' && completeLastOrder(utterance, dose);
   // A read-back of the last dose is not the dose of the next drug.
