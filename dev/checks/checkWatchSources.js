@@ -45,9 +45,13 @@ function findKotlinErrors(filePaths) {
   if (error) {
     throw new Error(`Failed to run java (JRE 17 or later): ${error.message}`);
   }
-  const lines = stderr.split('\n').filter(line => SYNTAX_ERROR_PATTERN.test(line));
+  const lines = stderr
+    .split('\n')
+    .filter(line => SYNTAX_ERROR_PATTERN.test(line));
   if (!lines.some(line => line.includes(CONTROL_FILE_NAME))) {
-    throw new Error(`The Kotlin compiler did not parse the sources:\n${stderr}`);
+    throw new Error(
+      `The Kotlin compiler did not parse the sources:\n${stderr}`,
+    );
   }
   return lines.filter(line => !line.includes(CONTROL_FILE_NAME));
 }
@@ -71,6 +75,10 @@ reportErrors('Kotlin', kotlinPaths, kotlinErrors);
 // The tree-sitter grammar rejects some valid Swift, so its findings do not fail the check.
 registerDynamicLanguage({swift: swiftLanguage});
 const swiftPaths = listSourceFiles('.swift');
-reportErrors('Swift (advisory)', swiftPaths, swiftPaths.flatMap(findSwiftErrors));
+reportErrors(
+  'Swift (advisory)',
+  swiftPaths,
+  swiftPaths.flatMap(findSwiftErrors),
+);
 
 process.exitCode = kotlinErrors.length > 0 ? 1 : 0;
