@@ -1,10 +1,7 @@
-import {BehaviorSubject, NEVER} from 'rxjs';
-import type {WatchBridge, WatchLinkState} from '@services/WatchBridge';
+import {requireNativeModule} from 'expo';
+import type {WatchBridge} from '@services/WatchBridge';
+import {createWatchBridge, type WatchLinkModule} from './createWatchBridge';
 
 export function createDeviceWatchBridge(): WatchBridge {
-  return {
-    linkState$: new BehaviorSubject<WatchLinkState>('notPaired'),
-    messages$: NEVER,
-    send: () => {},
-  };
+  return createWatchBridge(requireNativeModule<WatchLinkModule>('WatchLink'));
 }
