@@ -79,6 +79,10 @@ async function openPhone(
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.goto(url, {timeout: 4 * ACTION_TIMEOUT_MS});
 
+  if (!(await page.evaluate(() => 'devControls' in globalThis))) {
+    throw new Error(`the preview at ${url} did not start: ${errors.join('; ')}`);
+  }
+
   const driver = createDriver(page);
   await driver.callControl('setClock', Date.parse(START_TIME));
   return {...driver, errors, requestUrls, closePhone: () => context.close()};

@@ -46,7 +46,7 @@ test('a missing permission shows its cause, and granting it starts voice', async
   ).toBeOnTheScreen();
 
   await tapControl(/^Voice off – use buttons/);
-  await tapControl(/^Microphone.*Allow$/);
+  await tapControl(/^Microphone$/);
 
   expect(services.speechRecognizer.state.isListening).toBe(true);
 });
