@@ -47,9 +47,11 @@ function checkBundle(platform) {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
+  // Both native builds pass -output-source-map, which omits debug information.
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
+    '-output-source-map',
     '-w',
     '-out',
     bytecodePath,
