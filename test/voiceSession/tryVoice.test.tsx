@@ -22,6 +22,13 @@ test('Try voice shows what a phrase would log', async () => {
   expect(screen.getByText('Lidocaine 75 mg')).toBeOnTheScreen();
 });
 
+test('Try voice shows the default dose that would be charted', async () => {
+  await openTryVoice();
+  await speakPhrase('magnesium is in');
+
+  expect(screen.getByText('Magnesium sulfate 2 g')).toBeOnTheScreen();
+});
+
 test('Try voice stores nothing', async () => {
   const {storage} = await openTryVoice();
   const recordsBefore = new Map(storage.records);

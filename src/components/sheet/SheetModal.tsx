@@ -59,7 +59,7 @@ export function SheetModal({controller}: {controller: SheetController}) {
         <View
           // A closing sheet ignores touches, so a double tap submits once.
           pointerEvents={phase === 'closed' ? 'none' : 'auto'}
-          className="shrink rounded-t-sheet bg-sheet pt-3"
+          className="shrink rounded-t-sheet bg-sheet pt-4"
           style={{paddingBottom: insets.bottom}}>
           <View
             style={

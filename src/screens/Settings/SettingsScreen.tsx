@@ -18,6 +18,7 @@ import {
 } from '@modules/settings/hooks/useSettings';
 import {EPINEPHRINE_INTERVALS_MIN} from '@modules/settings/types';
 import {SpeechModelRow} from '@modules/voice/components/SpeechModelRow';
+import {WatchLinkRow} from '@modules/watch/components/WatchLinkRow';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
 import IvBag from 'lucide-react-native/icons/iv-bag';
@@ -122,6 +123,10 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>) {
               onGrant={grantPermission}
             />
           ))}
+        </Section>
+
+        <Section title={text.sections.watch}>
+          <WatchLinkRow />
         </Section>
 
         <Section title={text.sections.data}>

@@ -8,6 +8,8 @@ import {messages} from '@locales/messages';
 import {EventIcon} from '@modules/codes/components/EventIcon';
 import {createNoteContent} from '@modules/codes/helpers/createContent';
 import {describeEvent} from '@modules/codes/helpers/describeEvent';
+import {useSettings} from '@modules/settings/hooks/useSettings';
+import {getPracticeContent} from '../helpers/getPracticeContent';
 import {parseTranscript} from '../helpers/parseTranscript';
 import {useVoiceSession} from '../hooks/useVoiceSession';
 import type {VoiceCommand} from '../types';
@@ -44,10 +46,11 @@ export function PracticeResult() {
 }
 
 function CommandRow({command}: {command: VoiceCommand}) {
+  const settings = useSettings();
   if (command.kind === 'record' || command.kind === 'keepNote') {
     const content =
       command.kind === 'record'
-        ? command.content
+        ? getPracticeContent(command, settings)
         : createNoteContent(text.note);
     return (
       <View className="flex-row items-center gap-3">
