@@ -1,6 +1,76 @@
+import {useFocusEffect} from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {combineLatest, filter, take} from 'rxjs';
+import {GlyphButton} from '@components/GlyphButton';
 import {ScreenFrame} from '@components/ScreenFrame';
+import {useSheet} from '@components/sheet/useSheet';
+import {MaxFontScaleContext, Typography} from '@components/Typography';
+import {messages} from '@locales/messages';
+import {DoubleTapGuard} from '@modules/codes/components/live/DoubleTapGuard';
+import {PauseBadge} from '@modules/codes/components/live/PauseBadge';
+import {PulseCheckChoices} from '@modules/codes/components/live/PulseCheckChoices';
+import {
+  CODE_SCREEN_FONT_SCALE,
+  useIsCompact,
+} from '@modules/codes/components/live/useIsCompact';
+import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
+import {useCodeStore} from '@modules/codes/hooks/useCodeStore';
+import {TranscriptStrip} from '@modules/voice/components/TranscriptStrip';
 import type {StackScreenProps} from '../routes';
 
-export function PulseCheckScreen(_props: StackScreenProps<'PulseCheck'>) {
-  return <ScreenFrame>{null}</ScreenFrame>;
+export function PulseCheckScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PulseCheck'>) {
+  const {activeLog$} = useCodeStore();
+  const store = useCodeLogStore(route.params.codeId);
+  const {isSheetOpen$} = useSheet();
+  const isCompact = useIsCompact();
+
+  // Whatever resolves the check closes the screen: a tap, speech or the watch.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = combineLatest([activeLog$, isSheetOpen$])
+        .pipe(
+          filter(
+            ([log, isSheetOpen]) =>
+              !log?.state.isPulseCheckPending && !isSheetOpen,
+          ),
+          take(1),
+        )
+        .subscribe(() => navigation.goBack());
+      return () => subscription.unsubscribe();
+    }, [activeLog$, isSheetOpen$, navigation]),
+  );
+
+  return (
+    <ScreenFrame>
+      <MaxFontScaleContext value={CODE_SCREEN_FONT_SCALE}>
+        <DoubleTapGuard
+          className={`flex-1 gap-2 ${isCompact ? 'px-3' : 'px-4'}`}>
+          <View
+            className={`flex-row items-center ${isCompact ? 'h-12' : 'h-14'}`}>
+            <GlyphButton
+              icon={X}
+              label={messages.liveCode.pulseCheck.close}
+              className="-ml-3"
+              onPress={navigation.goBack}
+            />
+            <Typography
+              role="heading"
+              variant="titleLarge"
+              numberOfLines={1}
+              className="flex-1">
+              {messages.liveCode.buttons.pulseCheck}
+            </Typography>
+            {store && <PauseBadge store={store} />}
+          </View>
+          <TranscriptStrip />
+          {store && <PulseCheckChoices store={store} />}
+        </DoubleTapGuard>
+      </MaxFontScaleContext>
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,36 @@
+import {useEffect, useState} from 'react';
+import {View, type ViewProps} from 'react-native';
+import {EMPTY, map, startWith, switchMap, timer, type Observable} from 'rxjs';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+type Props = ViewProps & {
+  /** Emits at each tap that can replace the control under the finger. */
+  taps$?: Observable<unknown>;
+};
+
+/**
+ * Ignores touches just after it mounts and after each of `taps$`, so that the
+ * second half of a double tap cannot press a control that has just appeared.
+ * Like an animation, the interval is independent of `services.clock`.
+ */
+export function DoubleTapGuard({taps$ = EMPTY, ...viewProps}: Props) {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const subscription = taps$
+      .pipe(
+        startWith(null),
+        switchMap(() =>
+          timer(DOUBLE_TAP_INTERVAL_MS).pipe(
+            map(() => false),
+            startWith(true),
+          ),
+        ),
+      )
+      .subscribe(setIsBlocking);
+    return () => subscription.unsubscribe();
+  }, [taps$]);
+
+  return <View pointerEvents={isBlocking ? 'none' : 'auto'} {...viewProps} />;
+}

@@ -1,0 +1,71 @@
+import {useCallback, useEffect} from 'react';
+import {filter, take} from 'rxjs';
+import {ActionButton} from '@components/ActionButton';
+import {useSheet} from '@components/sheet/useSheet';
+import {formatMessage} from '@helpers/formatMessage';
+import {messages} from '@locales/messages';
+import {getRhythmLabel} from '@modules/catalog/helpers/rhythms';
+import type {Rhythm} from '@modules/catalog/types';
+import {createRhythmContent} from '../../helpers/createContent';
+import {isUnconfirmedOrder} from '../../helpers/eventPredicates';
+import {useCodeStore} from '../../hooks/useCodeStore';
+import {ShockSheet} from './ShockSheet';
+import {useOpenedAtMs} from './useOpenedAtMs';
+import type {TapSheetProps} from './useRecordTap';
+
+const text = messages.liveCode.shock;
+
+type Props = TapSheetProps & {rhythm: Rhythm};
+
+/** Logs `rhythm` at the time of its tap, with a shock or without one. */
+export function ShockableRhythmSheet({store, rhythm, tappedAtMs}: Props) {
+  const {recordedEvents$} = useCodeStore();
+  const {closeSheet} = useSheet();
+  const openedAtMs = useOpenedAtMs();
+  const occurredAtMs = tappedAtMs ?? openedAtMs;
+
+  const recordRhythm = useCallback(() => {
+    const content = createRhythmContent(rhythm);
+    store.recordEvent({content, source: 'tap', occurredAtMs});
+  }, [occurredAtMs, rhythm, store]);
+
+  // A shock that is spoken or tapped on the watch answers this sheet, and the tapped rhythm is kept.
+  useEffect(() => {
+    const subscription = recordedEvents$
+      .pipe(
+        filter(
+          ({event, source}) =>
+            source !== 'tap' &&
+            event.type === 'shock' &&
+            event.occurredAt.epochMs >= occurredAtMs &&
+            !isUnconfirmedOrder(event),
+        ),
+        take(1),
+      )
+      .subscribe(() => {
+        recordRhythm();
+        closeSheet();
+      });
+    return () => subscription.unsubscribe();
+  }, [closeSheet, occurredAtMs, recordedEvents$, recordRhythm]);
+
+  return (
+    <ShockSheet
+      store={store}
+      titleTemplate={formatMessage(text.rhythmTitle, {
+        rhythm: getRhythmLabel(rhythm),
+      })}
+      onDeliver={recordRhythm}
+      headerAction={
+        <ActionButton
+          variant="tonal"
+          label={text.noShock}
+          onPress={() => {
+            store.recordRhythmWithoutShock(rhythm, occurredAtMs);
+            closeSheet();
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import {StyleSheet, View} from 'react-native';
+import {Glyph, type IconComponent} from '@components/Glyph';
+import {ProgressTrack} from '@components/ProgressTrack';
+import {Touchable} from '@components/Touchable';
+import {Typography} from '@components/Typography';
+import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
+import {useIsCompact} from './useIsCompact';
+
+export type TimerAction = {
+  icon: IconComponent;
+  /** The accessibility label of the card. */
+  label: string;
+  /** Shown beside the icon. */
+  caption?: string;
+  onPress: () => void;
+};
+
+export type TimerCardProps = {
+  title: string;
+  time: string;
+  detail: string;
+  /** Tints the card, for a state that needs attention. */
+  tone?: Tone;
+  progress?: {fraction: number; tone: Tone};
+  /** Makes the whole card a button. */
+  action?: TimerAction;
+};
+
+/** Every state has the same lines, so the card's height never changes. */
+export function TimerCard({
+  title,
+  time,
+  detail,
+  tone,
+  progress,
+  action,
+}: TimerCardProps) {
+  const isCompact = useIsCompact();
+  const className = `flex-1 rounded-card px-3 ${
+    isCompact ? 'py-1.5' : 'py-3'
+  } ${tone ? TINT_CLASS_NAMES[tone] : 'bg-surface'}`;
+  const color = tone ?? 'muted';
+
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1">
+        <Typography
+          aria-live="polite"
+          variant={isCompact ? 'labelMedium' : 'labelLarge'}
+          color={color}
+          numberOfLines={1}
+          className="flex-1">
+          {title}
+        </Typography>
+        {action && <Glyph icon={action.icon} color={color} size={16} />}
+        {action?.caption !== undefined && (
+          <Typography variant="labelMedium" color={color}>
+            {action.caption}
+          </Typography>
+        )}
+      </View>
+      <Typography
+        variant="headlineLarge"
+        color={tone ?? 'foreground'}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isCompact ? styles.compactTime : styles.regularTime}>
+        {time}
+      </Typography>
+      <View className={`h-1.5 ${isCompact ? 'mb-1' : 'mb-2'}`}>
+        {progress && (
+          <ProgressTrack fraction={progress.fraction} color={progress.tone} />
+        )}
+      </View>
+      <Typography
+        variant={isCompact ? 'bodySmall' : 'bodyMedium'}
+        color={color}
+        numberOfLines={1}>
+        {detail}
+      </Typography>
+    </>
+  );
+
+  return action ? (
+    <Touchable
+      aria-label={action.label}
+      aria-valuetext={[title, time, detail].join(', ')}
+      className={className}
+      onPress={action.onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="timer" className={className}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactTime: {lineHeight: 38},
+  regularTime: {fontSize: 40, lineHeight: 52},
+});

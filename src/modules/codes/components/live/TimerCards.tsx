@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+import {useSubjectSelector} from '@hooks/useSubjectValue';
+import type {CodeLogStore} from '../../observables/createCodeLogStore';
+import {CompressionCard} from './CompressionCard';
+import {EpinephrineCard} from './EpinephrineCard';
+import {RoscCard} from './RoscCard';
+
+type Props = {store: CodeLogStore; onCheckPulse: () => void};
+
+export function TimerCards({store, onCheckPulse}: Props) {
+  const roscAtMs = useSubjectSelector(
+    store.log$,
+    log => log.state.roscEvent?.occurredAt.epochMs,
+  );
+  return (
+    <View className="flex-row gap-2">
+      {roscAtMs === undefined ? (
+        <CompressionCard store={store} onCheckPulse={onCheckPulse} />
+      ) : (
+        <RoscCard store={store} sinceMs={roscAtMs} />
+      )}
+      <EpinephrineCard store={store} isInRosc={roscAtMs !== undefined} />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+/** The code screens do not scroll, so their text grows less than elsewhere. */
+export const CODE_SCREEN_FONT_SCALE = 1.3;
+
+const MIN_REGULAR_HEIGHT = 740;
+
+/** True on a short phone, where the code screens use smaller gaps, buttons and figures. */
+export function useIsCompact(): boolean {
+  return useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+}

@@ -1,0 +1,62 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {View} from 'react-native';
+import {ActionButton} from '@components/ActionButton';
+import {Glyph} from '@components/Glyph';
+import {GlyphButton} from '@components/GlyphButton';
+import {Touchable} from '@components/Touchable';
+import {formatOffset} from '@helpers/formatDuration';
+import {useSubjectSelector} from '@hooks/useSubjectValue';
+import {messages} from '@locales/messages';
+import {ElapsedTime} from '@modules/codes/components/live/ElapsedTime';
+import {StartTimeSheet} from '@modules/codes/components/live/StartTimeSheet';
+import {useIsCompact} from '@modules/codes/components/live/useIsCompact';
+import {useOpenGuardedSheet} from '@modules/codes/components/live/useOpenGuardedSheet';
+import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
+import {WatchLinkIndicator} from '@modules/watch/components/WatchLinkIndicator';
+
+const text = messages.liveCode;
+
+type Props = {store: CodeLogStore; onBack: () => void; onEndCode: () => void};
+
+export function LiveCodeHeader({store, onBack, onEndCode}: Props) {
+  const isCompact = useIsCompact();
+  const openSheet = useOpenGuardedSheet();
+  const startedAtMs = useSubjectSelector(
+    store.log$,
+    log => log.code.startedAt.epochMs,
+  );
+
+  return (
+    <View className={`flex-row items-center ${isCompact ? 'h-12' : 'h-14'}`}>
+      <GlyphButton
+        icon={ChevronLeft}
+        label={messages.common.back}
+        className="-ml-3"
+        onPress={onBack}
+      />
+      <Touchable
+        accessibilityHint={text.start.hint}
+        className="h-full flex-1 flex-row items-center gap-1.5"
+        onPress={() => openSheet(<StartTimeSheet store={store} />)}>
+        <ElapsedTime
+          sinceMs={startedAtMs}
+          formatElapsed={formatOffset}
+          variant={isCompact ? 'displaySmall' : 'displayMedium'}
+          maxFontSizeMultiplier={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        />
+        <Glyph icon={Pencil} color="muted" size={14} />
+      </Touchable>
+      <WatchLinkIndicator />
+      <ActionButton
+        variant="outline"
+        label={text.end.button}
+        className="ml-2"
+        onPress={onEndCode}
+      />
+    </View>
+  );
+}
