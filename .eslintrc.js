@@ -66,7 +66,10 @@ module.exports = {
   plugins: ['import'],
   env: {es2022: true},
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/'],
-  settings: {'import/resolver': {typescript: {project: './tsconfig.json'}}},
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': {typescript: {project: './tsconfig.json'}},
+  },
   rules: {
     'react/react-in-jsx-scope': 'off',
     'import/no-cycle': ['error', {ignoreExternal: true}],
