@@ -1,0 +1,44 @@
+import {useController, useFormContext} from 'react-hook-form';
+import {View} from 'react-native';
+import {NumberField} from '@components/form/NumberField';
+import {messages} from '@locales/messages';
+import {AMOUNT_UNITS} from '@modules/bags/types';
+import type {InfusionValues} from '../helpers/infusionForm';
+import {useUnitPicker} from '../hooks/useUnitPicker';
+
+type Values = Pick<InfusionValues, 'amount' | 'amountUnit' | 'volume'>;
+
+/** The enclosing form's drug amount, its unit and the bag volume. */
+export function ConcentrationFields({placeholder}: {placeholder?: string}) {
+  const {control} = useFormContext<Values>();
+  const {field} = useController({control, name: 'amountUnit'});
+  const unitPicker = useUnitPicker({
+    label: messages.drips.fields.amountUnit,
+    units: AMOUNT_UNITS,
+    unit: field.value,
+    onChange: field.onChange,
+  });
+
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <NumberField
+          control={control}
+          name="amount"
+          label={messages.bags.fields.amount}
+          placeholder={placeholder}
+          suffix={unitPicker.button}
+          className="flex-[3]"
+        />
+        <NumberField
+          control={control}
+          name="volume"
+          label={messages.bags.fields.volume}
+          unit="mL"
+          className="flex-[2]"
+        />
+      </View>
+      {unitPicker.choices}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+import {ActionButton} from '@components/ActionButton';
+import {TextField} from '@components/form/TextField';
+import {SheetLayout} from '@components/sheet/SheetLayout';
+import {useSheet} from '@components/sheet/useSheet';
+import {Typography} from '@components/Typography';
+import {messages} from '@locales/messages';
+import {searchPresets} from '../helpers/presets';
+import {useDripPresets} from '../hooks/useDripPresets';
+import type {DripPreset} from '../types';
+import {PresetRow} from './PresetRow';
+
+const text = messages.drips.presets;
+
+type Props = {
+  title: string;
+  onSelect: (preset: DripPreset) => void;
+  onEditPresets: () => void;
+  /** Receives the trimmed search text. */
+  renderFooter?: (query: string) => ReactNode;
+};
+
+export function PresetPickerSheet({
+  title,
+  onSelect,
+  onEditPresets,
+  renderFooter,
+}: Props) {
+  const {closeSheet} = useSheet();
+  const {control} = useForm({defaultValues: {query: ''}});
+  const query = useWatch({control, name: 'query'});
+  const presets = searchPresets(useDripPresets(), query);
+
+  return (
+    <SheetLayout
+      title={title}
+      headerAction={
+        <ActionButton
+          variant="text"
+          label={text.editAll}
+          onPress={() => closeSheet(onEditPresets)}
+        />
+      }
+      footer={renderFooter?.(query.trim())}>
+      <TextField control={control} name="query" label={text.search} />
+      <View>
+        {presets.map(preset => (
+          <PresetRow
+            key={preset.id}
+            preset={preset}
+            onPress={() => onSelect(preset)}
+          />
+        ))}
+        {presets.length === 0 && (
+          <Typography color="muted" className="py-4 text-center">
+            {text.noMatch}
+          </Typography>
+        )}
+      </View>
+    </SheetLayout>
+  );
+}
