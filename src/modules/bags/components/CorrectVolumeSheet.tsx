@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {NumberField} from '@components/form/NumberField';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {Typography} from '@components/Typography';
 import {createNumberSchema} from '@helpers/fieldSchemas';
 import {formatMessage} from '@helpers/formatMessage';
@@ -12,7 +13,6 @@ import {describeRemainingVolume, getFlowMessages} from '../helpers/describeBag';
 import {useBagChange} from '../hooks/useBagChange';
 import {useBagNowMs} from '../hooks/useBagNowMs';
 import type {Bag} from '../types';
-import {FormSheet} from './FormSheet';
 
 export function CorrectVolumeSheet({bag, bed}: {bag: Bag; bed: Bed}) {
   const {correctVolume} = useBagChange(bag);

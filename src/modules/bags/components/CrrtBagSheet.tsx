@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {ChoiceGroup} from '@components/ChoiceGroup';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
 import type {Bed} from '@modules/beds/types';
@@ -15,7 +16,6 @@ import {
 } from '../helpers/crrtBagForm';
 import {useBagStore} from '../hooks/useBagStore';
 import type {Bag} from '../types';
-import {FormSheet} from './FormSheet';
 import {HungAtField} from './HungAtField';
 
 const {addBag, editBag, crrtRoles, fields} = messages.bags;

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {DateTimeField} from '@components/form/DateTimeField';
 import {NumberField} from '@components/form/NumberField';
 import {Notice} from '@components/Notice';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {Typography} from '@components/Typography';
 import {formatMessage} from '@helpers/formatMessage';
 import {formatNumberInput} from '@helpers/formatNumber';
@@ -17,7 +18,6 @@ import {formatRate} from '../helpers/formatInfusion';
 import {createNextBagSchema} from '../helpers/nextBagForm';
 import {useBagChange} from '../hooks/useBagChange';
 import type {Bag} from '../types';
-import {FormSheet} from './FormSheet';
 
 const {fields, next} = messages.bags;
 

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {NumberField} from '@components/form/NumberField';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import type {Bed} from '@modules/beds/types';
@@ -9,7 +10,6 @@ import {createRateSchema} from '../helpers/bagFieldSchemas';
 import {describeCurrentRate} from '../helpers/describeBag';
 import {useBagChange} from '../hooks/useBagChange';
 import type {Bag} from '../types';
-import {FormSheet} from './FormSheet';
 
 /** Changes the rate of a bag that has no dose. */
 export function RateSheet({bag, bed}: {bag: Bag; bed: Bed}) {

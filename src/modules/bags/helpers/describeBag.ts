@@ -7,12 +7,7 @@ import {HOUR_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
 import type {Bed} from '@modules/beds/types';
 import type {Bag} from '../types';
-import {
-  convertContainedMl,
-  getBagStatus,
-  getFinishAtMs,
-  getRemainingMl,
-} from './bagStatus';
+import {convertContainedMl, getBagStatus, getFinishAtMs} from './bagStatus';
 import {findBagDose} from './calculateDose';
 import {
   formatConcentration,
@@ -99,19 +94,4 @@ export function describeBagStatus(bag: Bag, nowMs: number): string {
         minutes: status.remainingMin % minutesInHour,
       });
   }
-}
-
-/** Plain-text lines: the name and contents, the rate and dose, the volume and finish time. */
-export function describeBag(
-  bag: Bag,
-  weightKg: number | null,
-  nowMs: number,
-): string[] {
-  const volume = describeRemainingVolume(bag, getRemainingMl(bag, nowMs));
-  const finishTime = describeFinishTime(bag, nowMs);
-  return [
-    `${bag.name}, ${describeBagContents(bag)}`,
-    describeBagRate(bag, weightKg),
-    finishTime === null ? volume : `${volume} · ${finishTime}`,
-  ];
 }

@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {useShowToast} from '@components/ToastProvider';
 import {formatMessage} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
-import {FormSheet} from '@modules/bags/components/FormSheet';
 import type {DoseUnit} from '@modules/bags/types';
 import {
   createPresetSchema,

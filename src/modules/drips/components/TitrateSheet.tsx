@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {NumberField} from '@components/form/NumberField';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {messages} from '@locales/messages';
-import {FormSheet} from '@modules/bags/components/FormSheet';
 import type {DoseBasis} from '@modules/bags/helpers/calculateDose';
 import {describeCurrentRate} from '@modules/bags/helpers/describeBag';
 import {useBagChange} from '@modules/bags/hooks/useBagChange';

@@ -5,10 +5,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import {ActionButton} from '@components/ActionButton';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
 import {messages} from '@locales/messages';
+import {ActionButton} from '../ActionButton';
+import {SheetLayout} from './SheetLayout';
+import {useSheet} from './useSheet';
 
 type Props<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;

@@ -1,0 +1,41 @@
+const MINUTE_MS = 60_000;
+
+module.exports = async phone => {
+  await phone.loadSampleData();
+  await phone.openTab('Critical Care');
+  await phone.captureState('bags');
+
+  await phone.tapControl('Titrate, Norepinephrine');
+  await phone.typeText('New dose', '1.2');
+  await phone.captureState('titrate');
+  await phone.typeText('New dose', '0.12');
+  await phone.tapControl('Save');
+  await phone.captureState('titrated');
+
+  await phone.tapControl('Next bag, Norepinephrine');
+  await phone.typeText('Drug in bag', '16');
+  await phone.captureState('next-bag');
+  await phone.tapControl('Hang bag');
+  await phone.captureState('reordered');
+
+  await phone.tapControl(/250 mL left/);
+  await phone.typeText('Left in the bag now', '300');
+  await phone.tapControl('Save');
+  await phone.captureState('correct-volume-error');
+  await phone.typeText('Left in the bag now', '240');
+  await phone.tapControl('Save');
+
+  await phone.tapControl('Pause, Norepinephrine');
+  await phone.captureState('paused');
+  await phone.tapControl(/16 mg in 250 mL/);
+  await phone.captureState('history');
+  await phone.tapControl('Edit');
+  await phone.captureState('edit');
+  await phone.tapControl('Close');
+
+  await phone.advanceClock(120 * MINUTE_MS);
+  await phone.tapControl('Bag 3 of 3');
+  await phone.captureState('all-bags');
+  await phone.tapControl(/^Propofol 21/);
+  await phone.captureState('empty-bag');
+};
