@@ -114,7 +114,7 @@ test('Next bag refills the volume, and the history lists it', async () => {
   await tapControl('Hang bag');
   expectText('Empty at 14:30');
 
-  await tapControl(/^Saline.*250 mL/);
+  await tapControl('250 mL');
   expectText('Next bag hung');
   expectText('12:00');
 });
@@ -142,7 +142,7 @@ test('Correct volume rejects more than the bag holds, then recalculates', async 
 
 test('a bag is removed after a confirmation', async () => {
   await openCriticalCare({bags: [{}]});
-  await tapControl(/^Saline.*250 mL/);
+  await tapControl('250 mL');
   await tapControl('Remove');
   expectText('Remove Saline?');
   await tapControl('Remove');

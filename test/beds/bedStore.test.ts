@@ -30,6 +30,8 @@ test('removing the last bed leaves a blank bed with another id', () => {
   const {id} = bedStore.selectedBed$.value;
   bedStore.updateBed(id, {label: 'Bed 9', weightKg: 70});
   bedStore.removeBed(id);
-  expect(bedStore.beds$.value).toMatchObject([{label: 'Bed 1', weightKg: null}]);
+  expect(bedStore.beds$.value).toMatchObject([
+    {label: 'Bed 1', weightKg: null},
+  ]);
   expect(bedStore.findBed(id)).toBeUndefined();
 });

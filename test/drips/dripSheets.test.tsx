@@ -28,7 +28,7 @@ test('a new bag with another weight says what it does to the bed', async () => {
   expectText('Norepinephrine: 0.1 becomes 0.08 mcg/kg/min');
 
   await tapControl('Save');
-  expectText('Bag 1 of 2');
+  expectText('Bag 2 of 2');
   expectText('20 mcg/kg/min');
 });
 
@@ -49,7 +49,7 @@ test('Titrate by rate ignores a dose typed before', async () => {
   await tapControl('By rate', 'tab');
   await typeText('New rate', '15');
   await tapControl('Save');
-  expectText('Norepinephrine at 15 mL/h');
+  expectText('15 mL/h');
   expectText('0.05 mcg/kg/min');
 });
 

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {
   FormProvider,
   useFormState,
@@ -29,24 +29,21 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...layoutProps
 }: Props<Values, Output>) {
   const {closeSheet} = useSheet();
-  const {isDirty, isSubmitting, isSubmitSuccessful} = useFormState({
-    control: form.control,
-  });
+  const {isDirty} = useFormState({control: form.control});
+  // Validation is asynchronous, so both taps of a double tap can reach the callback.
+  const hasSubmittedRef = useRef(false);
   const submitForm = form.handleSubmit(output => {
-    onSubmit(output);
-    closeSheet();
+    if (!hasSubmittedRef.current) {
+      hasSubmittedRef.current = true;
+      onSubmit(output);
+      closeSheet();
+    }
   });
 
   return (
     <SheetLayout
       hasUnsavedChanges={isDirty}
-      footer={
-        <ActionButton
-          isLarge
-          label={submitLabel}
-          onPress={isSubmitting || isSubmitSuccessful ? undefined : submitForm}
-        />
-      }
+      footer={<ActionButton isLarge label={submitLabel} onPress={submitForm} />}
       {...layoutProps}>
       <FormProvider {...form}>{children}</FormProvider>
     </SheetLayout>

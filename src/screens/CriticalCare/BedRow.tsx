@@ -12,6 +12,7 @@ import {BagBadge} from '@modules/bags/components/BagBadge';
 import {useBedBags} from '@modules/bags/hooks/useBedBags';
 import {describeBed} from '@modules/beds/helpers/bedLabels';
 import type {Bed} from '@modules/beds/types';
+import {OverdueReminderBadge} from './OverdueReminderBadge';
 
 type Props = {
   bed: Bed;
@@ -43,6 +44,7 @@ export function BedRow({bed, isSelected, onSelect, onEdit}: Props) {
             </Typography>
           </View>
           {urgentBag && <BagBadge bag={urgentBag} />}
+          <OverdueReminderBadge bedId={bed.id} />
         </View>
       </Touchable>
       <GlyphButton

@@ -1,15 +1,17 @@
 import {useEffect, useReducer} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {ScreenHeader} from '@components/ScreenHeader';
 import {messages} from '@locales/messages';
+import {VisitCountContext} from '@modules/bags/hooks/useVisitCount';
 import {useSelectedBed} from '@modules/beds/hooks/useBeds';
 import type {TabScreenProps} from '../routes';
 import {BedButton} from './BedButton';
 import {CrrtTab} from './CrrtTab';
 import {DripsTab} from './DripsTab';
 import {RemindersTab} from './RemindersTab';
+import {TabPane} from './TabPane';
 
 const TABS = (['drips', 'crrt', 'reminders'] as const).map(value => ({
   value,
@@ -40,23 +42,20 @@ export function CriticalCareScreen({
           onChange={nextTab => navigation.setParams({tab: nextTab})}
         />
       </View>
-      <View key={bed.id} className="flex-1">
-        {/* Stays mounted, so that the calculator keeps what was typed. */}
-        <View style={tab === 'drips' ? styles.visible : styles.hidden}>
+      <VisitCountContext key={bed.id} value={visitCount}>
+        <TabPane isSelected={tab === 'drips'}>
           <DripsTab
             bed={bed}
-            visitCount={visitCount}
             onEditPresets={() => navigation.navigate('DripPresets')}
           />
-        </View>
-        {tab === 'crrt' && <CrrtTab bed={bed} />}
-        {tab === 'reminders' && <RemindersTab bed={bed} />}
-      </View>
+        </TabPane>
+        <TabPane isSelected={tab === 'crrt'}>
+          <CrrtTab bed={bed} />
+        </TabPane>
+        <TabPane isSelected={tab === 'reminders'}>
+          <RemindersTab bed={bed} />
+        </TabPane>
+      </VisitCountContext>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  visible: {flex: 1},
-  hidden: {display: 'none'},
-});

@@ -25,12 +25,19 @@ function configurePanGesture(gesture: CarouselPanGesture) {
 type Props = {
   bags: readonly Bag[];
   activeIndex: number;
+  positionKey: string;
   onSwipe: (bagId: string | undefined) => void;
   renderCard: (bag: Bag) => ReactElement;
 };
 
 /** Swipeable cards from edge to edge of the screen. Only the active card takes a press. */
-export function BagCarousel({bags, activeIndex, onSwipe, renderCard}: Props) {
+export function BagCarousel({
+  bags,
+  activeIndex,
+  positionKey,
+  onSwipe,
+  renderCard,
+}: Props) {
   const {width} = useSafeAreaFrame();
   const durationMs = useMotionDurationMs();
   const [heightsById, setHeightsById] = useState<Record<string, number>>({});
@@ -52,7 +59,7 @@ export function BagCarousel({bags, activeIndex, onSwipe, renderCard}: Props) {
       <Carousel
         // Remounting at `defaultIndex` keeps the active card in view in the same
         // frame as a change of order, which the library corrects a frame later.
-        key={bags.map(bag => bag.id).join()}
+        key={positionKey}
         data={[...bags]}
         keyExtractor={bag => bag.id}
         defaultIndex={activeIndex}

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
-import {useReducer} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {Glyph} from '@components/Glyph';
@@ -26,13 +25,7 @@ type Props = BagActions & {bed: Bed; kind: BagKind; onAdd: () => void};
 export function BagSection({bed, kind, onAdd, ...actions}: Props) {
   const {openSheet} = useSheet();
   const bags = useBedBags(bed.id, kind);
-  const {activeIndex, setActiveId} = useActiveBag(bags);
-  const [jumpCount, countJump] = useReducer((count: number) => count + 1, 0);
-
-  function jumpToBag(bagId: string) {
-    setActiveId(bagId);
-    countJump();
-  }
+  const {activeIndex, positionKey, setActiveId, jumpToBag} = useActiveBag(bags);
 
   if (bags.length === 0) {
     return (
@@ -74,7 +67,7 @@ export function BagSection({bed, kind, onAdd, ...actions}: Props) {
         />
       </View>
       <BagCarousel
-        key={jumpCount}
+        positionKey={positionKey}
         bags={bags}
         activeIndex={activeIndex}
         onSwipe={setActiveId}

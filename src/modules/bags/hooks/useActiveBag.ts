@@ -1,21 +1,41 @@
 import {useState} from 'react';
 import type {Bag} from '../types';
+import {useVisitCount} from './useVisitCount';
 
 /**
  * The bag in view, held by id so that a change of order never puts another bag
- * under the finger. It starts as the first bag and moves to a newly added one.
+ * under the finger. A visit starts at the first bag, and a new bag comes into view.
  */
 export function useActiveBag(bags: readonly Bag[]) {
+  const visitCount = useVisitCount();
   const [activeId, setActiveId] = useState(bags[0]?.id);
-  const [knownBags, setKnownBags] = useState(bags);
+  const [jumpCount, setJumpCount] = useState(0);
+  const [previous, setPrevious] = useState({bags, visitCount});
 
-  if (bags !== knownBags) {
-    const addedBag = bags.find(bag => knownBags.every(({id}) => id !== bag.id));
-    const activeBag = bags.find(bag => bag.id === activeId);
-    setKnownBags(bags);
-    setActiveId((addedBag ?? activeBag ?? bags[0])?.id);
+  function jumpToBag(bagId: string | undefined) {
+    if (bagId !== activeId) {
+      setActiveId(bagId);
+      setJumpCount(jumpCount + 1);
+    }
+  }
+
+  if (bags !== previous.bags || visitCount !== previous.visitCount) {
+    const addedBag = bags.find(bag =>
+      previous.bags.every(({id}) => id !== bag.id),
+    );
+    const keptBag = bags.find(
+      bag => bag.id === activeId && visitCount === previous.visitCount,
+    );
+    setPrevious({bags, visitCount});
+    jumpToBag((addedBag ?? keptBag ?? bags[0])?.id);
   }
 
   const activeIndex = bags.findIndex(bag => bag.id === activeId);
-  return {activeIndex: Math.max(0, activeIndex), setActiveId};
+  return {
+    activeIndex: Math.max(0, activeIndex),
+    /** Changes whenever `activeIndex` may have changed without a swipe. */
+    positionKey: [jumpCount, ...bags.map(bag => bag.id)].join(),
+    setActiveId,
+    jumpToBag,
+  };
 }
