@@ -1,6 +1,65 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Share from 'lucide-react-native/icons/share-2';
+import {View} from 'react-native';
+import {ActionButton} from '@components/ActionButton';
+import {EmptyState} from '@components/EmptyState';
 import {ScreenFrame} from '@components/ScreenFrame';
+import {ScreenHeader} from '@components/ScreenHeader';
+import {useSubjectValue} from '@hooks/useSubjectValue';
+import {messages} from '@locales/messages';
+import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
+import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {StackScreenProps} from '../routes';
+import {AddPastEventButton} from './add/AddPastEventButton';
+import {ButtonRow} from './ButtonRow';
+import {CodeLogHeader} from './CodeLogHeader';
+import {LogTab} from './LogTab';
 
-export function CodeLogScreen(_props: StackScreenProps<'CodeLog'>) {
-  return <ScreenFrame>{null}</ScreenFrame>;
+const text = messages.codeLog;
+
+type Props = StackScreenProps<'CodeLog'>;
+
+function CodeLogContent({
+  store,
+  navigation,
+}: Pick<Props, 'navigation'> & {store: CodeLogStore}) {
+  const log = useSubjectValue(store.log$);
+
+  return (
+    <>
+      <CodeLogHeader store={store} code={log.code} navigation={navigation} />
+      <LogTab store={store} log={log} />
+      <View className="px-4 pt-2">
+        <ButtonRow>
+          <AddPastEventButton store={store} />
+          <ActionButton
+            className="flex-1"
+            icon={Share}
+            label={text.shareSummary}
+            onPress={() =>
+              navigation.navigate('SharePreview', {codeId: store.codeId})
+            }
+          />
+        </ButtonRow>
+      </View>
+    </>
+  );
+}
+
+export function CodeLogScreen({navigation, route}: Props) {
+  const store = useCodeLogStore(route.params.codeId);
+  const {header, title, detail} = text.unavailable;
+
+  return (
+    <ScreenFrame>
+      {store ? (
+        <CodeLogContent store={store} navigation={navigation} />
+      ) : (
+        <>
+          <ScreenHeader title={header} onBack={navigation.goBack} />
+          <EmptyState icon={FileX} tone="muted" title={title} detail={detail} />
+        </>
+      )}
+    </ScreenFrame>
+  );
 }

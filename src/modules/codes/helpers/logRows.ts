@@ -12,8 +12,12 @@ export type LogRow = {
   earlierNotes: LogEvent[];
 };
 
-function isCollapsible(event: LogEvent): boolean {
-  return isUnreviewedVoiceNote(event) && !isVoided(event);
+function isSameNoteRun(first: LogEvent, second: LogEvent): boolean {
+  return (
+    isUnreviewedVoiceNote(first) &&
+    isUnreviewedVoiceNote(second) &&
+    isVoided(first) === isVoided(second)
+  );
 }
 
 /** Builds rows from the end of `events`, newest first. */
@@ -29,7 +33,7 @@ function collectRows(
       continue;
     }
     const row = rows.at(-1);
-    if (row && isCollapsible(row.event) && isCollapsible(event)) {
+    if (row && isSameNoteRun(row.event, event)) {
       row.id = event.id;
       row.earlierNotes.push(event);
     } else if (rows.length < maxRowCount) {

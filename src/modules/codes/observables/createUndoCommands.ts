@@ -1,6 +1,10 @@
 import {createTimestamp} from '@helpers/timestamp';
 import {getLatestState} from '../helpers/eventHistory';
-import {getActiveMentions, isVoided} from '../helpers/eventPredicates';
+import {
+  getActiveMentions,
+  isRevertibleConversion,
+  isVoided,
+} from '../helpers/eventPredicates';
 import {replaceMentions} from '../helpers/eventUpdates';
 import type {LogEvent, Mention} from '../types';
 import type {LogContext, LogWriter} from './createLogWriter';
@@ -45,18 +49,8 @@ export function createUndoCommands({clock}: LogContext, writer: LogWriter) {
   function undoEvent(eventId: string) {
     const event = writer.getEvent(eventId);
     const {convertedNote} = event;
-    // A watch tap or an utterance that merged later must outlive the conversion.
-    const isRevertible =
-      convertedNote !== null &&
-      writer
-        .getHistory()
-        .events.every(
-          other =>
-            other.convertedNote?.id !== convertedNote.id ||
-            other.mentions.length === 1,
-        );
     writer.batchChanges(() =>
-      isRevertible
+      convertedNote && isRevertibleConversion(writer.getHistory().events, event)
         ? restoreNote(convertedNote)
         : voidEvents([event, ...findImpliedEvents(event.mentions)]),
     );

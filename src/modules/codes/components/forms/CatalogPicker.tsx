@@ -1,12 +1,20 @@
 import {View} from 'react-native';
+import {Glyph} from '@components/Glyph';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import type {EventAppearance} from '../EventIcon';
+
+function EntryIcon({icon, tone, isFilled}: EventAppearance) {
+  return <Glyph icon={icon} color={tone} isFilled={isFilled} />;
+}
 
 type Props<Entry> = {
   /** A heading above the buttons. */
   title?: string;
   /** `DRUGS`, a category of `INTERVENTIONS`, or anything else with a unique label. */
   entries: readonly Entry[];
+  /** Adds an icon before each label. */
+  getAppearance?: (entry: Entry) => EventAppearance;
   onPick: (entry: Entry) => void;
 };
 
@@ -14,6 +22,7 @@ type Props<Entry> = {
 export function CatalogPicker<Entry extends {label: string}>({
   title,
   entries,
+  getAppearance,
   onPick,
 }: Props<Entry>) {
   return (
@@ -28,10 +37,11 @@ export function CatalogPicker<Entry extends {label: string}>({
           <Touchable
             key={entry.label}
             onPress={() => onPick(entry)}
-            className="min-h-14 grow basis-2/5 items-center justify-center rounded-button bg-raised px-2 py-1">
+            className="min-h-14 grow basis-2/5 flex-row items-center gap-2 rounded-button bg-raised px-3 py-1">
+            {getAppearance && <EntryIcon {...getAppearance(entry)} />}
             <Typography
               variant="titleMedium"
-              className="max-w-full text-center">
+              className={getAppearance ? 'flex-1' : 'flex-1 text-center'}>
               {entry.label}
             </Typography>
           </Touchable>

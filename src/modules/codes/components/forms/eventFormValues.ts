@@ -1,12 +1,15 @@
 import {z} from 'zod';
 import {formatNumberInput} from '@helpers/formatNumber';
 import {getDrug} from '@modules/catalog/helpers/drugs';
+import {getIntervention} from '@modules/catalog/helpers/interventions';
+import {getRhythmLabel} from '@modules/catalog/helpers/rhythms';
 import {
   doseUnitSchema,
   rhythmSchema,
   routeSchema,
 } from '@modules/catalog/types';
 import type {ContentOfType, EventContent} from '../../eventContent';
+import {createShockContent} from '../../helpers/createContent';
 
 /** The fields of every event form. Each event type uses some of them. */
 export const formValuesSchema = z.object({
@@ -89,4 +92,22 @@ export function getFormValues(content: EventContent): EventFormValues {
     catalogId: catalogId ?? '',
     ...getUsedValues(content),
   };
+}
+
+export function getSelectedLabel(
+  initial: EventContent,
+  {catalogId, isSynchronized, rhythm}: EventFormValues,
+): string {
+  switch (initial.type) {
+    case 'drug':
+      return getDrug(catalogId).label;
+    case 'shock':
+      return createShockContent(null, {isSynchronized}).label;
+    case 'rhythm':
+      return getRhythmLabel(rhythm);
+    default:
+      return catalogId === ''
+        ? initial.label
+        : getIntervention(catalogId).label;
+  }
 }

@@ -6,6 +6,7 @@ import {createEventSchema} from './createEventSchema';
 import {
   getDoseKey,
   getFormValues,
+  getSelectedLabel,
   type EventFormValues,
 } from './eventFormValues';
 
@@ -62,6 +63,8 @@ export function useEventForm(
     initial,
     /** What submitting would give now, or null while a field is invalid. For a button's label. */
     content: parsed.data ?? null,
+    /** The name of the selected drug, entry or rhythm, also while a field is invalid. */
+    label: getSelectedLabel(initial, values),
     isDirty: formState.isDirty,
     /** Shows the errors, or passes the content to its callback. */
     handleSubmit,

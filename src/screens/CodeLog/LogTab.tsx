@@ -1,0 +1,47 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {Panel} from '@components/Panel';
+import {useSheet} from '@components/sheet/useSheet';
+import {isVoided} from '@modules/codes/helpers/eventPredicates';
+import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
+import type {CodeLog} from '@modules/codes/types';
+import {EditEventSheet} from './edit/EditEventSheet';
+import {VoidedEventSheet} from './edit/VoidedEventSheet';
+import {EventList} from './list/EventList';
+import {ReviewNotice} from './review/ReviewNotice';
+import {ReviewSheet} from './review/ReviewSheet';
+
+type Props = {store: CodeLogStore; log: CodeLog};
+
+export function LogTab({store, log}: Props) {
+  const {openSheet, closeSheet} = useSheet();
+
+  const openEvent = useCallback(
+    (eventId: string) => {
+      const event = store.log$.value.events.find(({id}) => id === eventId);
+      if (!event) {
+        return;
+      }
+      openSheet(
+        isVoided(event) ? (
+          <VoidedEventSheet store={store} event={event} />
+        ) : (
+          <EditEventSheet store={store} event={event} onDone={closeSheet} />
+        ),
+      );
+    },
+    [closeSheet, openSheet, store],
+  );
+
+  return (
+    <View className="flex-1 gap-2 px-4">
+      <ReviewNotice
+        log={log}
+        onPress={() => openSheet(<ReviewSheet store={store} />)}
+      />
+      <Panel className="flex-1">
+        <EventList log={log} onPressEvent={openEvent} />
+      </Panel>
+    </View>
+  );
+}
