@@ -7,6 +7,7 @@ import {formatClockTime, formatDay} from '@helpers/formatTimestamp';
 import {MINUTE_MS} from '@helpers/timeUnits';
 import {useNowMs} from '@hooks/useNowMs';
 import {messages} from '@locales/messages';
+import {formatCodeDuration} from '@modules/codes/components/formatCodeDuration';
 import {getOutcomeLabel} from '@modules/codes/helpers/describeEvent';
 import {useCodeStore} from '@modules/codes/hooks/useCodeStore';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
@@ -26,7 +27,7 @@ export function CodeLogHeader({store, code, navigation}: Props) {
   const codeStore = useCodeStore();
   const {openSheet} = useSheet();
   const showToast = useShowToast();
-  const {startedAt, outcome} = code;
+  const {startedAt, endedAt, outcome} = code;
   const nowMs = useNowMs(MINUTE_MS, startedAt.epochMs);
 
   function reopenCode() {
@@ -47,7 +48,7 @@ export function CodeLogHeader({store, code, navigation}: Props) {
     <ScreenHeader
       title={`${formatDay(startedAt, nowMs)}, ${formatClockTime(startedAt)}`}
       subtitle={[
-        formatCodeDuration(code, nowMs),
+        formatCodeDuration(startedAt, endedAt?.epochMs ?? nowMs),
         outcome ? getOutcomeLabel(outcome) : text.inProgress,
       ].join(SEPARATOR)}
       onBack={navigation.goBack}>

@@ -21,9 +21,13 @@ export function CodeTimesSheet({store, code}: Props) {
   const start = useTimeForm(code.startedAt, nowMs =>
     getStartBounds(store.log$.value, nowMs),
   );
-  const end = useTimeForm(code.endedAt ?? code.startedAt, nowMs =>
-    getEndBounds(store.log$.value, nowMs),
-  );
+  const end = useTimeForm(code.endedAt ?? code.startedAt, nowMs => {
+    const bounds = getEndBounds(store.log$.value, nowMs);
+    const startedAtMs = start.getTimeMs() ?? code.startedAt.epochMs;
+    return startedAtMs > bounds.earliest.epochMs
+      ? {...bounds, earliest: {...code.startedAt, epochMs: startedAtMs}}
+      : bounds;
+  });
 
   /** The start is saved first, because it bounds the end. */
   function saveTimes() {

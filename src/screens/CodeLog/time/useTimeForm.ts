@@ -73,7 +73,11 @@ export function useTimeForm(
   });
   const {errors, isDirty} = formState;
 
+  /** The resolved time, or null while it is invalid. */
+  const getTimeMs = () => schema.safeParse(getValues()).data?.epochMs ?? null;
+
   return {
+    getTimeMs,
     control,
     isDirty,
     error: errors.seconds?.message ?? errors.pickedTime?.message,
@@ -84,7 +88,7 @@ export function useTimeForm(
     /** Returns the resolved time. If it is invalid, shows the error and returns null. */
     validateTime(): number | null {
       trigger();
-      return schema.safeParse(getValues()).data?.epochMs ?? null;
+      return getTimeMs();
     },
   };
 }
