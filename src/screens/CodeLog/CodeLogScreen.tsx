@@ -1,14 +1,17 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share-2';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {EmptyState} from '@components/EmptyState';
+import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {ScreenHeader} from '@components/ScreenHeader';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
+import {DebriefView} from '@modules/debrief/components/DebriefView';
 import type {StackScreenProps} from '../routes';
 import {AddPastEventButton} from './add/AddPastEventButton';
 import {ButtonRow} from './ButtonRow';
@@ -17,6 +20,12 @@ import {LogTab} from './LogTab';
 
 const text = messages.codeLog;
 
+const TABS = [
+  {value: 'log', label: text.tabs.log},
+  {value: 'debrief', label: text.tabs.debrief},
+] as const;
+
+type Tab = (typeof TABS)[number]['value'];
 type Props = StackScreenProps<'CodeLog'>;
 
 function CodeLogContent({
@@ -24,11 +33,21 @@ function CodeLogContent({
   navigation,
 }: Pick<Props, 'navigation'> & {store: CodeLogStore}) {
   const log = useSubjectValue(store.log$);
+  const [tab, setTab] = useState<Tab>('log');
 
   return (
     <>
       <CodeLogHeader store={store} code={log.code} navigation={navigation} />
-      <LogTab store={store} log={log} />
+      <View className="px-4 pb-2">
+        <PillTabs tabs={TABS} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'log' ? (
+        <LogTab store={store} log={log} />
+      ) : (
+        <View className="flex-1">
+          <DebriefView log={log} />
+        </View>
+      )}
       <View className="px-4 pt-2">
         <ButtonRow>
           <AddPastEventButton store={store} />
