@@ -83,21 +83,6 @@ export function isSeparable(event: StoredEvent, mention: Mention): boolean {
   );
 }
 
-/** False once a later watch tap or utterance has merged into an event of the conversion. */
-export function isRevertibleConversion(
-  events: readonly StoredEvent[],
-  {convertedNote}: StoredEvent,
-): boolean {
-  return (
-    convertedNote !== null &&
-    events.every(
-      other =>
-        other.convertedNote?.id !== convertedNote.id ||
-        other.mentions.length === 1,
-    )
-  );
-}
-
 /** Content is flat, so comparing the fields of `expected` compares it whole. */
 export function hasContent(
   actual: Readonly<Record<string, unknown>>,

@@ -12,12 +12,8 @@ export type LogRow = {
   earlierNotes: LogEvent[];
 };
 
-function isSameNoteRun(first: LogEvent, second: LogEvent): boolean {
-  return (
-    isUnreviewedVoiceNote(first) &&
-    isUnreviewedVoiceNote(second) &&
-    isVoided(first) === isVoided(second)
-  );
+function isCollapsible(event: LogEvent): boolean {
+  return isUnreviewedVoiceNote(event) && !isVoided(event);
 }
 
 /** Builds rows from the end of `events`, newest first. */
@@ -33,7 +29,7 @@ function collectRows(
       continue;
     }
     const row = rows.at(-1);
-    if (row && isSameNoteRun(row.event, event)) {
+    if (row && isCollapsible(row.event) && isCollapsible(event)) {
       row.id = event.id;
       row.earlierNotes.push(event);
     } else if (rows.length < maxRowCount) {

@@ -8,7 +8,6 @@ import {isClinical, isVoided} from './eventPredicates';
 
 /** Limits a mistaken pick, which would otherwise resolve to the day before. */
 const MAX_START_SHIFT_MS = 3 * HOUR_MS;
-const MAX_PRONOUNCEMENT_DELAY_MS = 3 * HOUR_MS;
 
 function getLater(first: Timestamp, second: Timestamp): Timestamp {
   return second.epochMs > first.epochMs ? second : first;
@@ -101,11 +100,4 @@ export function validateTime(
         ? {epochMs, utcOffsetMin}
         : createTimestamp(epochMs),
   };
-}
-
-/** Death can be pronounced after the code was ended. */
-export function getTimeOfDeathBounds(code: Code, nowMs: number): TimeBounds {
-  const {earliest, latest} = getEventBounds(code, nowMs);
-  const epochMs = Math.min(nowMs, latest.epochMs + MAX_PRONOUNCEMENT_DELAY_MS);
-  return {earliest, latest: getLater(latest, createTimestamp(epochMs))};
 }

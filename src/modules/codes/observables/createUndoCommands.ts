@@ -1,10 +1,6 @@
 import {createTimestamp} from '@helpers/timestamp';
 import {getLatestState} from '../helpers/eventHistory';
-import {
-  getActiveMentions,
-  isRevertibleConversion,
-  isVoided,
-} from '../helpers/eventPredicates';
+import {getActiveMentions, isVoided} from '../helpers/eventPredicates';
 import {replaceMentions} from '../helpers/eventUpdates';
 import type {LogEvent, Mention} from '../types';
 import type {LogContext, LogWriter} from './createLogWriter';
@@ -49,8 +45,18 @@ export function createUndoCommands({clock}: LogContext, writer: LogWriter) {
   function undoEvent(eventId: string) {
     const event = writer.getEvent(eventId);
     const {convertedNote} = event;
+    // A watch tap or an utterance that merged later must outlive the conversion.
+    const isRevertible =
+      convertedNote !== null &&
+      writer
+        .getHistory()
+        .events.every(
+          other =>
+            other.convertedNote?.id !== convertedNote.id ||
+            other.mentions.length === 1,
+        );
     writer.batchChanges(() =>
-      convertedNote && isRevertibleConversion(writer.getHistory().events, event)
+      isRevertible
         ? restoreNote(convertedNote)
         : voidEvents([event, ...findImpliedEvents(event.mentions)]),
     );

@@ -4,7 +4,6 @@ import {ActionButton} from '@components/ActionButton';
 import {Notice} from '@components/Notice';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useShowToast} from '@components/ToastProvider';
-import {Typography} from '@components/Typography';
 import {formatMessage} from '@helpers/formatMessage';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
@@ -13,7 +12,6 @@ import {useEventForm} from '@modules/codes/components/forms/useEventForm';
 import type {EventContent} from '@modules/codes/eventContent';
 import {describeEvent} from '@modules/codes/helpers/describeEvent';
 import {
-  isRevertibleConversion,
   isUnconfirmedOrder,
   isUnreviewedVoiceNote,
   needsReview,
@@ -29,13 +27,13 @@ import {
   getSheetTitle,
 } from '../describeEntry';
 import {saveEditedEntry} from '../saveEntry';
-import {SheetSection} from '../SheetSection';
 import {TimeField} from '../time/TimeField';
 import {useTimeForm} from '../time/useTimeForm';
 import {useEntryToasts} from '../useEntryToasts';
 import {ConversionPreview} from './ConversionPreview';
 import {DeleteNoteButton} from './DeleteNoteButton';
-import {formatQuotation, MentionList, RevisionList} from './EventHistory';
+import {MentionList, RevisionList} from './EventHistory';
+import {SourceNote} from './SourceNote';
 
 const text = messages.codeLog.edit;
 
@@ -158,18 +156,11 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
         event={event}
         onSeparate={isDirty ? undefined : separateMention}
       />
-      {event.detail !== null && (
-        <SheetSection title={text.fromNote}>
-          <Typography>{formatQuotation(event.detail)}</Typography>
-          {!isDirty && isRevertibleConversion(events, event) && (
-            <ActionButton
-              variant="tonal"
-              label={text.undoConversion}
-              onPress={() => runCommand(store.undoEvent)}
-            />
-          )}
-        </SheetSection>
-      )}
+      <SourceNote
+        event={event}
+        events={events}
+        onRevert={isDirty ? undefined : () => runCommand(store.undoEvent)}
+      />
       <RevisionList event={event} />
     </SheetLayout>
   );

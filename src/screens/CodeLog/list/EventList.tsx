@@ -3,8 +3,11 @@ import {useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 import {EmptyState} from '@components/EmptyState';
 import {messages} from '@locales/messages';
-import {findInitialRhythm} from '@modules/codes/helpers/chartGaps';
 import type {CodeLog} from '@modules/codes/types';
+import {
+  findInitialRhythm,
+  getLiveEvents,
+} from '@modules/debrief/helpers/codeEvents';
 import {EventRow} from './EventRow';
 import {getListItems, type ListItem} from './getListItems';
 import {NoteRunToggle} from './NoteRunToggle';
@@ -20,13 +23,14 @@ type Props = {
   onPressEvent: (eventId: string) => void;
 };
 
-export function EventList({log: {code, events}, onPressEvent}: Props) {
+export function EventList({log, onPressEvent}: Props) {
+  const {code, events} = log;
   const [expandedRunIds, setExpandedRunIds] = useState<string[]>([]);
   const items = useMemo(
     () => getListItems(events, expandedRunIds),
     [events, expandedRunIds],
   );
-  const initialRhythm = findInitialRhythm(events);
+  const initialRhythm = findInitialRhythm(getLiveEvents(log));
 
   function toggleRun(runId: string) {
     setExpandedRunIds(runIds =>

@@ -48,7 +48,7 @@ type Props = {
   onPress: (eventId: string) => void;
 };
 
-export const EventRow = memo(function EventRow({
+export const EventRow = memo(function EventRowView({
   event,
   startedAtMs,
   isInitialRhythm,

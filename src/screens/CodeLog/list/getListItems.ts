@@ -1,6 +1,6 @@
-import {isVoided} from '@modules/codes/helpers/eventPredicates';
-import {getLogRows} from '@modules/codes/helpers/logRows';
+import {getLogRows, type LogRow} from '@modules/codes/helpers/logRows';
 import type {LogEvent} from '@modules/codes/types';
+import {isLeftOut} from '../describeEntry';
 
 export type NoteRunItem = {
   key: string;
@@ -11,12 +11,28 @@ export type NoteRunItem = {
 };
 export type ListItem = {key: string; event: LogEvent} | NoteRunItem;
 
+/** Discarded room talk takes one row per run, as it did before the review. */
+function collapseLeftOutNotes(rows: readonly LogRow[]): LogRow[] {
+  const collapsedRows: LogRow[] = [];
+  for (const row of rows) {
+    const run = collapsedRows.at(-1);
+    if (run && isLeftOut(run.event) && isLeftOut(row.event)) {
+      run.earlierNotes.push(run.event);
+      run.event = row.event;
+    } else {
+      collapsedRows.push(row);
+    }
+  }
+  return collapsedRows;
+}
+
 /** Flattens the rows, so that the notes of an expanded run are virtualized too. */
 export function getListItems(
   events: readonly LogEvent[],
   expandedRunIds: readonly string[],
 ): ListItem[] {
-  return getLogRows(events).flatMap<ListItem>(({id, event, earlierNotes}) => {
+  const rows = collapseLeftOutNotes(getLogRows(events));
+  return rows.flatMap<ListItem>(({id, event, earlierNotes}) => {
     const isExpanded = expandedRunIds.includes(id);
     const eventItems = [...(isExpanded ? earlierNotes : []), event].map(
       shownEvent => ({key: shownEvent.id, event: shownEvent}),
@@ -29,7 +45,7 @@ export function getListItems(
       runId: id,
       earlierCount: earlierNotes.length,
       isExpanded,
-      isLeftOut: isVoided(event),
+      isLeftOut: isLeftOut(event),
     };
     return [runItem, ...eventItems];
   });

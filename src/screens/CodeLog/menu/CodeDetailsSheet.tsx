@@ -9,8 +9,9 @@ import {useSheet} from '@components/sheet/useSheet';
 import {ToggleRow} from '@components/ToggleRow';
 import {createOptionalTextSchema} from '@helpers/fieldSchemas';
 import {createTimestamp} from '@helpers/timestamp';
+import {HOUR_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
-import {getTimeOfDeathBounds} from '@modules/codes/helpers/timeBounds';
+import {getEventBounds} from '@modules/codes/helpers/timeBounds';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {Code} from '@modules/codes/types';
 import {TimeField} from '../time/TimeField';
@@ -19,6 +20,7 @@ import {useTimeForm} from '../time/useTimeForm';
 const text = messages.codeLog.details;
 
 const MAX_TEXT_LENGTH = 80;
+const MAX_PRONOUNCEMENT_DELAY_MS = 3 * HOUR_MS;
 const ANSWER_CHOICES = [
   {value: true, label: text.yes},
   {value: false, label: text.no},
@@ -52,9 +54,18 @@ export function CodeDetailsSheet({store, code}: Props) {
   });
   const deathSwitch = useController({control, name: 'hasTimeOfDeath'}).field;
   const initialTime = timeOfDeath ?? code.endedAt ?? code.startedAt;
-  const time = useTimeForm(initialTime, nowMs =>
-    getTimeOfDeathBounds(code, nowMs),
-  );
+  // Death can be pronounced after the code was ended.
+  const time = useTimeForm(initialTime, nowMs => {
+    const {earliest, latest} = getEventBounds(code, nowMs);
+    const epochMs = Math.min(
+      nowMs,
+      latest.epochMs + MAX_PRONOUNCEMENT_DELAY_MS,
+    );
+    return {
+      earliest,
+      latest: epochMs > latest.epochMs ? createTimestamp(epochMs) : latest,
+    };
+  });
 
   const saveDetails = handleSubmit(({hasTimeOfDeath, ...changes}) => {
     const epochMs = hasTimeOfDeath ? time.validateTime() : null;

@@ -4,8 +4,8 @@ import {Notice} from '@components/Notice';
 import {MaxFontScaleContext} from '@components/Typography';
 import {formatCount, formatMessage} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
-import {findChartGaps} from '@modules/codes/helpers/chartGaps';
 import type {CodeLog} from '@modules/codes/types';
+import {findChartGaps} from './chartGaps';
 
 const text = messages.codeLog.review;
 

@@ -9,11 +9,6 @@ import {useSheet} from '@components/sheet/useSheet';
 import {formatCount} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
 import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
-import {
-  AIRWAY_CONFIRMATION_ID,
-  findChartGaps,
-  type ChartGap,
-} from '@modules/codes/helpers/chartGaps';
 import {createAirwayContent} from '@modules/codes/helpers/createContent';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';
@@ -22,6 +17,11 @@ import {createEntry, RHYTHM_MENU, type MenuEntry} from '../add/eventMenu';
 import {BackButton} from '../BackButton';
 import {EditEventSheet} from '../edit/EditEventSheet';
 import {SheetSection} from '../SheetSection';
+import {
+  AIRWAY_CONFIRMATION_ID,
+  findChartGaps,
+  type ChartGap,
+} from './chartGaps';
 import {ReviewStep} from './ReviewStep';
 import {useReviewQueue} from './useReviewQueue';
 

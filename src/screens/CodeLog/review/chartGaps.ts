@@ -1,11 +1,11 @@
 import type {Timestamp} from '@helpers/timestamp';
-import type {CodeLog, EventOfType, LogEvent} from '../types';
+import {isUnconfirmedOrder} from '@modules/codes/helpers/eventPredicates';
+import {findLast} from '@modules/codes/helpers/findLast';
+import type {CodeLog, LogEvent} from '@modules/codes/types';
 import {
-  isDefibrillation,
-  isUnconfirmedOrder,
-  isVoided,
-} from './eventPredicates';
-import {findLast} from './findLast';
+  findInitialRhythm,
+  getLiveEvents,
+} from '@modules/debrief/helpers/codeEvents';
 
 export const AIRWAY_CONFIRMATION_ID = 'tubeConfirmation';
 
@@ -18,29 +18,11 @@ export type ChartGap = {
   earliestAt: Timestamp;
 };
 
-function isCharted(event: LogEvent): boolean {
-  return !isVoided(event) && !isUnconfirmedOrder(event);
-}
-
-/** The first rhythm, unless a defibrillation or ROSC precedes it. */
-export function findInitialRhythm(
-  events: readonly LogEvent[],
-): EventOfType<'rhythm'> | null {
-  const first = events.find(
-    event =>
-      isCharted(event) &&
-      (event.type === 'rhythm' ||
-        event.type === 'rosc' ||
-        isDefibrillation(event)),
-  );
-  return first?.type === 'rhythm' ? first : null;
-}
-
 function findUnconfirmedAirway(events: readonly LogEvent[]): LogEvent | null {
   const last = findLast(
     events,
     event =>
-      isCharted(event) &&
+      !isUnconfirmedOrder(event) &&
       event.type === 'airway' &&
       [...ADVANCED_AIRWAY_IDS, AIRWAY_CONFIRMATION_ID].includes(
         event.catalogId,
@@ -52,10 +34,12 @@ function findUnconfirmedAirway(events: readonly LogEvent[]): LogEvent | null {
 }
 
 /** An active code has no gaps: its recorder can still log them as they happen. */
-export function findChartGaps({code, events}: CodeLog): ChartGap[] {
+export function findChartGaps(log: CodeLog): ChartGap[] {
+  const {code} = log;
   if (code.status === 'active') {
     return [];
   }
+  const events = getLiveEvents(log);
   const gaps: ChartGap[] = [];
   if (!findInitialRhythm(events)) {
     gaps.push({kind: 'initialRhythm', earliestAt: code.startedAt});
