@@ -1,44 +1,18 @@
 import type {ParsedTranscript, TextRange} from '../types';
-import type {Term, Token} from './lexicon/types';
+import type {Term} from './lexicon/types';
 import {applySelfCorrections} from './stages/applySelfCorrections';
 import {attachFragments} from './stages/attachFragments';
 import {classifyClauses} from './stages/classifyClauses';
-import {
-  correctBySimilarity,
-  correctFromTable,
-} from './stages/correctMishearings';
+import {correctMishearings} from './stages/correctMishearings';
 import {joinCompounds} from './stages/joinCompounds';
 import {joinTimerPhrases} from './stages/joinTimerPhrases';
 import {matchClauses} from './stages/matchClauses';
-import {readQuantities} from './stages/readQuantities';
+import {readText} from './stages/readText';
 import {resolveAmbiguities} from './stages/resolveAmbiguities';
 import {splitClauses} from './stages/splitClauses';
-import {tagTerms} from './stages/tagTerms';
-import {tokenize} from './stages/tokenize';
 import {hasDoseUnit} from './termQueries';
 
 export const MAX_TRANSCRIPT_LENGTH = 5000;
-
-type Reading = {text: string; tokens: Token[]; terms: Term[]};
-
-/** The table runs twice, because one correction can be the context of another: "shark 200 jewels". */
-const CORRECTION_PASSES = [
-  correctFromTable,
-  correctFromTable,
-  correctBySimilarity,
-];
-
-function readText(text: string): Reading {
-  const tokens = tokenize(text);
-  return {text, tokens, terms: readQuantities(tagTerms(tokens))};
-}
-
-function readCorrectedText(text: string): Reading {
-  return CORRECTION_PASSES.reduce((reading, correct) => {
-    const corrected = correct(reading.text, reading.tokens, reading.terms);
-    return corrected === reading.text ? reading : readText(corrected);
-  }, readText(text));
-}
 
 function getHighlights(terms: readonly Term[]): TextRange[] {
   const highlights: TextRange[] = [];
@@ -66,9 +40,8 @@ export function parseTranscript(
   if (input.length > MAX_TRANSCRIPT_LENGTH) {
     return {text: input, highlights: [], commands: []};
   }
-  const {text, terms: rawTerms} = isTyped
-    ? readText(input)
-    : readCorrectedText(input);
+  const heard = readText(input);
+  const {text, terms: rawTerms} = isTyped ? heard : correctMishearings(heard);
   const terms = resolveAmbiguities(
     joinCompounds(joinTimerPhrases(rawTerms, text)),
   );

@@ -39,6 +39,7 @@ function endsPhrase(terms: readonly Term[], index: number): boolean {
       next.tags.unknown ||
       next.tags.determiner ||
       next.tags.topic ||
+      next.quantity?.unit === 'duration' ||
       (next.concept?.type === 'charge' &&
         !findNext(terms, index + 1, t => t.tags.filler)?.quantity) ||
       isDrug(next) ||
@@ -74,41 +75,50 @@ function isAboutPerson({terms, first}: Span): boolean {
   return isTitle === true;
 }
 
-function isDrugContext(span: Span): boolean {
-  const {terms, first, last} = span;
+/** A person, a predicate ("he's heavy") or a word beside a real drug name is no drug. */
+function canBeDrug(span: Span): boolean {
   const before = getBefore(span);
-  const after = terms[last + 1];
-  if (
+  return !(
     isAboutPerson(span) ||
     before?.tags.copula ||
     isDrug(before) ||
-    isDrug(after)
-  ) {
-    return false;
-  }
-  const hasOf = terms[first - 1]?.tags.of === true;
+    isDrug(span.terms[span.last + 1])
+  );
+}
+
+/** "300 of Amy", "Amy 300 mg", "push Amy 300" and "Amy 300 is in". */
+function isDosedDrugContext(span: Span): boolean {
+  const {terms, first, last} = span;
+  const before = getBefore(span);
+  const after = terms[last + 1];
   const isDoseBefore =
-    (before &&
-      isAmount(before) &&
-      (hasOf || before.quantity?.unit !== undefined)) ||
-    (hasOf && terms[first - 2]?.tags.portion);
+    before &&
+    isAmount(before) &&
+    (terms[first - 1]?.tags.of || before.quantity?.unit !== undefined);
   const isDoseAfter =
-    hasDoseUnit(after?.quantity) && !isDoseOfDrug(terms, last + 1);
+    after &&
+    isAmount(after) &&
+    !isDoseOfDrug(terms, last + 1) &&
+    (hasDoseUnit(after.quantity) ||
+      (before?.tags.administer && endsPhrase(terms, last + 1)) ||
+      isFollowedByVerb({terms, first, last: last + 1}, 'administer'));
+  return Boolean(isDoseBefore || isDoseAfter) && canBeDrug(span);
+}
+
+/** A dose, or "give happy", "another round of happy", "happy drip", "happy is in". */
+function isDrugContext(span: Span): boolean {
+  const {terms, first, last} = span;
+  const before = getBefore(span);
   const isOrdered =
     (before?.tags.administer || before?.tags.repeat) &&
     !before.tags.trailing &&
     endsPhrase(terms, last);
-  const isNumberGiven =
-    after?.quantity !== undefined &&
-    isFollowedByVerb({terms, first, last: last + 1}, 'administer');
-  return Boolean(
-    isDoseBefore ||
-      isDoseAfter ||
-      isOrdered ||
-      isNumberGiven ||
-      after?.tags.infusion ||
-      isFollowedByVerb(span, 'administer'),
-  );
+  const isGiven =
+    isOrdered ||
+    (terms[first - 1]?.tags.of && terms[first - 2]?.tags.portion) ||
+    terms[last + 1]?.tags.infusion ||
+    isFollowedByVerb(span, 'administer');
+  return isGiven ? canBeDrug(span) : isDosedDrugContext(span);
 }
 
 function isShockContext(span: Span): boolean {
@@ -127,7 +137,8 @@ function isShockContext(span: Span): boolean {
     isAtEnergy ||
       (isAfterClear && endsPhrase(terms, last)) ||
       (terms[getAfterIndex(span)]?.tags.shockVerb &&
-        !terms[first - 1]?.quantity) ||
+        !terms[first - 1]?.quantity &&
+        !terms[getAfterIndex(span) + 1]?.tags.definite) ||
       (getBefore(span)?.tags.shockVerb && endsPhrase(terms, last)),
   );
 }
@@ -208,12 +219,36 @@ function isCompressionsContext(span: Span): boolean {
   return Boolean(isChest || tags?.start || tags?.resume || tags?.stop);
 }
 
+/** "To grams" and "for of Versed". */
+function isNumberContext({terms, first, last}: Span): boolean {
+  const next = terms[last + 1];
+  const isBeforeUnit =
+    next?.unit === 'container' ||
+    (next?.unit !== undefined && hasDoseUnit({value: 1, unit: next.unit}));
+  return (
+    !terms[first - 1]?.quantity &&
+    (isBeforeUnit || (next?.tags.of === true && isDrug(terms[last + 2])))
+  );
+}
+
+/** "An amp of the 50". */
+function isContainerContext({terms, first}: Span): boolean {
+  return (
+    terms[first - 1]?.tags.of === true &&
+    terms[first - 2]?.quantity?.unit === 'container' &&
+    !isDrug(findNext(terms, first, t => t.quantity || t.tags.of))
+  );
+}
+
 /** For each group of corrections.json, the neighbors that make its phrases clinical. */
 export const CONTEXTS: Record<ContextName, (span: Span) => boolean> = {
   always: () => true,
+  number: isNumberContext,
+  container: isContainerContext,
   energy: followsNumber,
   unit: isUnitContext,
   drug: isDrugContext,
+  dosedDrug: isDosedDrugContext,
   shock: isShockContext,
   rhythm: isRhythmContext,
   rosc: isRoscContext,

@@ -15,11 +15,25 @@ type Candidate = {
 };
 
 /** A shorter name is too close to everyday words; corrections.json lists its mishearings. */
-export const MIN_LETTER_COUNT = 6;
+const MIN_LETTER_COUNT = 6;
 const MAX_LETTER_COUNT = 22;
-/** The share of letters that may differ, if the two sound the same and if they do not. */
-const MAX_HOMOPHONE_DIFFERENCE = 0.45;
-const MAX_SPELLING_DIFFERENCE = 0.2;
+const MIN_SOUND_LENGTH = 4;
+const MAX_SOUND_LENGTH_DIFFERENCE = 2;
+const SOUND_EDIT_COST = 2;
+const MIN_COST_MARGIN = 2;
+/**
+ * The share of letters that may differ. One unknown word may be a real drug
+ * that no list has, so it gets less room than a name split into several words.
+ */
+const MAX_DIFFERENCES = {
+  splitHomophone: 0.6,
+  splitNearHomophone: 0.45,
+  homophone: 0.4,
+  misspelling: 0.17,
+};
+
+/** A lower `cost` is a closer match. */
+export type SimilarDrug = {name: string; cost: number};
 
 function createCandidates(drugId: string | undefined, patterns: string[]) {
   return patterns
@@ -54,40 +68,61 @@ const getCandidates = createLazyValue(() => {
   return candidatesByOnset;
 });
 
+function getMaxDifference(soundEditCount: number, wordCount: number): number {
+  if (soundEditCount === 0) {
+    return wordCount > 1
+      ? MAX_DIFFERENCES.splitHomophone
+      : MAX_DIFFERENCES.homophone;
+  }
+  return soundEditCount === 1 && wordCount > 1
+    ? MAX_DIFFERENCES.splitNearHomophone
+    : MAX_DIFFERENCES.misspelling;
+}
+
 /**
- * Returns the name of the one catalog drug that `letters` sounds like or is
+ * Returns the name of the one catalog drug that `phrase` sounds like or is
  * spelled like. Returns undefined if any other drug, in the catalog or not,
  * is about as close.
  */
-export function findSimilarDrug(letters: string): string | undefined {
+export function findSimilarDrug(phrase: string): SimilarDrug | undefined {
+  const words = phrase.toLowerCase().match(/[a-z]+/g) ?? [];
+  const letters = words.join('');
   if (letters.length < MIN_LETTER_COUNT || letters.length > MAX_LETTER_COUNT) {
     return undefined;
   }
   const [sound] = doubleMetaphone(letters);
   const [best, ...others] = (getCandidates().get(sound.charAt(0)) ?? [])
     .filter(
-      candidate => Math.abs(candidate.letters.length - letters.length) <= 3,
+      candidate =>
+        Math.abs(candidate.sound.length - sound.length) <=
+        MAX_SOUND_LENGTH_DIFFERENCE,
     )
-    .map(candidate => ({
-      candidate,
-      editCount: distance(letters, candidate.letters),
-    }))
-    .sort((first, second) => first.editCount - second.editCount);
+    .map(candidate => {
+      const editCount = distance(letters, candidate.letters);
+      const soundEditCount = distance(sound, candidate.sound);
+      return {
+        candidate,
+        editCount,
+        soundEditCount,
+        cost: editCount + SOUND_EDIT_COST * soundEditCount,
+      };
+    })
+    .sort((first, second) => first.cost - second.cost);
   if (best?.candidate.drugId === undefined) {
     return undefined;
   }
-  const {candidate, editCount} = best;
-  const isHomophone = candidate.sound === sound;
-  const maxDifference = isHomophone
-    ? MAX_HOMOPHONE_DIFFERENCE
-    : MAX_SPELLING_DIFFERENCE;
+  const {candidate, editCount, soundEditCount, cost} = best;
+  // Many everyday words share a sound of three consonants.
+  const maxDifference =
+    candidate.sound.length < MIN_SOUND_LENGTH
+      ? MAX_DIFFERENCES.misspelling
+      : getMaxDifference(soundEditCount, words.length);
   const hasRival = others.some(
     other =>
       other.candidate.drugId !== candidate.drugId &&
-      other.editCount <=
-        editCount + (isHomophone && other.candidate.sound !== sound ? 0 : 1),
+      other.cost < cost + MIN_COST_MARGIN,
   );
   return editCount <= maxDifference * candidate.letters.length && !hasRival
-    ? candidate.name
+    ? {name: candidate.name, cost}
     : undefined;
 }

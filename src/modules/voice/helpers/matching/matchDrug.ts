@@ -67,9 +67,10 @@ function findDose(statement: Statement): Quantity | undefined {
 /** "Two amps", "half an amp", "1 mg per kilo", or a number that cannot be the dose. */
 function hasUnconvertedAmount({terms, head}: Statement): boolean {
   const headIndex = terms.indexOf(head);
-  return terms.some(({quantity}, index) => {
+  return terms.some(({quantity, unit}, index) => {
     if (!quantity || quantity.per) {
-      return quantity !== undefined;
+      // A unit alone means that its number was not heard.
+      return quantity !== undefined || getDoseUnit(unit) !== undefined;
     }
     const isBesideHead =
       Math.abs(index - headIndex) === 1 || terms[index + 1]?.tags.of;

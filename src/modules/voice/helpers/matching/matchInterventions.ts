@@ -109,6 +109,14 @@ export const matchCompressions: Matcher = statement => {
   const isDeviceOn =
     isDevice &&
     (hasVerbOf(statement, ['place', 'infuse']) || hasTag(statement, 'on'));
+  // "The chest" stands for compressions only in "back on the chest".
+  if (
+    id === 'chest' &&
+    !verb?.tags.resume &&
+    !(verb && hasTag(statement, 'on'))
+  ) {
+    return [];
+  }
   if (id === 'pause' || verb?.tags.stop) {
     return [createRecord(statement, createCompressionsContent('pause'))];
   }
@@ -126,7 +134,7 @@ export const matchPulseCheck: Matcher = statement => {
     hasVerbOf(statement, ['perform', 'start']) ||
     (hasVerbOf(statement, ['stop']) && hasTag(statement, 'topic')) ||
     (!hasVerbOf(statement, ['stop']) &&
-      !hasTag(statement, 'definite') &&
+      !isDefinite(statement) &&
       countUnknownWords(statement) <= 1);
   const isOver = statement.verbs.some(
     verb => verb.tags.completion && verb.start > statement.head.start,

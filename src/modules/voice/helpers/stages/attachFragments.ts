@@ -6,7 +6,7 @@ import {
   isCompleted,
 } from '../clauseQueries';
 import type {Clause, Term} from '../lexicon/types';
-import {isFinding, isPlainFiller, isVerb} from '../termQueries';
+import {hasDoseUnit, isFinding, isPlainFiller, isVerb} from '../termQueries';
 import {findWordBlocker} from './findBlocker';
 
 /** A longer clause is room talk; the bound also keeps parsing linear. */
@@ -109,6 +109,48 @@ const RULES = [
   isTimeAdverbial,
 ];
 
+/** In "amio's drawn up, pushing it now", the fragment gives the drug that was prepared. */
+function resolvePronoun(clause: Clause, fragment: Clause): Clause | undefined {
+  const {head} = clause;
+  const isGiven =
+    head?.concept?.type === 'drug' &&
+    (findWordBlocker(clause) === 'preparation' ||
+      hasTag(clause, 'possess') ||
+      hasTag(clause, 'past')) &&
+    !hasTag(clause, 'history') &&
+    !hasTag(clause, 'question') &&
+    !hasTag(clause, 'negation') &&
+    !hasTag(clause, 'condition') &&
+    fragment.link !== 'conjunction' &&
+    fragment.terms.some(({tags}) => tags.administer && !tags.pointer) &&
+    fragment.terms.every(
+      term =>
+        term.tags.administer ||
+        term.tags.subject ||
+        term.tags.copula ||
+        term.tags.present ||
+        term.tags.of ||
+        term.tags.pointer ||
+        term.route ||
+        hasDoseUnit(term.quantity),
+    );
+  const details = hasQuantity(fragment)
+    ? [head]
+    : clause.terms.filter(
+        term => term === head || term.quantity || term.tags.of,
+      );
+  return isGiven
+    ? {
+        ...fragment,
+        head,
+        terms: [
+          ...details.filter(term => term !== undefined),
+          ...fragment.terms,
+        ],
+      }
+    : undefined;
+}
+
 /** "No" and "wait" between a clause and its continuation. */
 function isInterjection({terms}: Clause): boolean {
   return terms.every(({tags}) => tags.correction && !tags.retraction);
@@ -120,6 +162,12 @@ export function attachFragments(clauses: readonly Clause[]): Clause[] {
   for (const clause of clauses) {
     const previous = result[result.length - 1];
     if (!clause.head && isInterjection(clause)) {
+      continue;
+    }
+    const resolved =
+      !clause.head && previous && resolvePronoun(previous, clause);
+    if (resolved) {
+      result.push(resolved);
       continue;
     }
     const isAttached =

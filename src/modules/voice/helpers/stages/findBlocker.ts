@@ -54,6 +54,7 @@ function isPastState(clause: Clause): boolean {
   const isPassive =
     terms[pastIndex]?.tags.copula &&
     head.concept?.type !== 'rhythm' &&
+    !hasTag(clause, 'unknown') &&
     isCompleted(clause);
   return !isResult && !isPassive;
 }

@@ -287,7 +287,24 @@ const resolveShockNumber: Rule = (term, index, terms) => {
   return isOrdinal ? {...retag(term, {}), ordinal: quantity.value} : undefined;
 };
 
+/** "His tube feeds" is another noun, and "calcium glue something" may be another salt. */
+const resolveUnknownCompound: Rule = (term, index, terms) => {
+  const {concept} = term;
+  if (!concept || concept.mood || !terms[index + 1]?.tags.unknown) {
+    return undefined;
+  }
+  const previous = terms[index - 1];
+  const isCompound = isDrug(term)
+    ? concept.isGeneric && findNext(terms, index, t => t.tags.unknown)?.quantity
+    : !isFinding(term) &&
+      previous?.tags.determiner &&
+      !previous.tags.article &&
+      !previous.tags.repeat;
+  return isCompound ? retag(term, {unknown: true}) : undefined;
+};
+
 const RULES = [
+  resolveUnknownCompound,
   resolveNext,
   resolveShockNumber,
   resolveOnce,

@@ -103,6 +103,13 @@ function coversPrevious(source: Clause, target: Clause): boolean {
   if (source.terms[0]?.tags.alternative) {
     return true;
   }
+  // "Started CPR before we arrived".
+  const isAdverbial =
+    hasTag(source, 'subordinate') ||
+    (!source.head && !target.head && source.link === 'none');
+  if (isAdverbial && hasTag(source, 'history')) {
+    return !isImperative(target) && !isPresentReport(target);
+  }
   const isListed =
     (source.link === 'conjunction' ||
       source.isContinuation ||
