@@ -20,6 +20,8 @@ export type Tag =
   | 'numeral'
   /** The speaker corrected an earlier number or name to this one. */
   | 'corrected'
+  /** The "in" of "in two minutes". */
+  | 'delay'
   /** A number that measures nothing: counting, a clock time, a ratio. */
   | 'inertNumber';
 export type Tags = Readonly<Partial<Record<Tag, true>>>;

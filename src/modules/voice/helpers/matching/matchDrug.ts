@@ -2,7 +2,7 @@ import {createDrugContent} from '@modules/codes/helpers/createContent';
 import type {RecordCommand} from '../../types';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {Quantity, Term, VerbFamily} from '../lexicon/types';
-import {findNext, findPrevious, getDoseUnit, isModifier} from '../termQueries';
+import {findNext, findPrevious, getDoseUnit} from '../termQueries';
 import {
   createRecord,
   findVerbs,
@@ -124,13 +124,13 @@ function isDoseReadBack(statement: Statement): boolean {
   return (
     hasAmount &&
     countUnknownWords(statement) <= 1 &&
-    !terms.slice(headIndex).some(term => term.tags.copula) &&
-    !findPrevious(
-      terms,
-      headIndex,
-      t => t.quantity || t.tags.of || isModifier(t),
-    )?.tags.possess &&
-    statement.verbs.length === 0
+    !terms.some(
+      (term, index) =>
+        index > headIndex &&
+        term.tags.copula &&
+        !terms[index - 1]?.tags.subject,
+    ) &&
+    !hasVerbOf(statement, ['possess', 'result', 'resume', 'observe'])
   );
 }
 

@@ -63,13 +63,12 @@ export const matchRhythm: Matcher = statement => {
 };
 
 export const matchPulse: Matcher = statement => {
-  // A pulse during compressions is not spontaneous, and "you feel a pulse" asks for one.
+  // A pulse during compressions is not spontaneous.
   const isEvent =
     (hasVerbOf(statement, ['palpate']) ||
       (hasVerbOf(statement, ['possess']) && !isDefinite(statement))) &&
     !statement.verbs.some(({tags}) => tags.observe && !tags.palpate) &&
-    !hasTag(statement, 'duringCpr') &&
-    !hasTag(statement, 'addressee');
+    !hasTag(statement, 'duringCpr');
   return isEvent
     ? [createRecord(statement, createRoscContent(), OBSERVED)]
     : [];

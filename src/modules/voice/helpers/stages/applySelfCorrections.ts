@@ -10,6 +10,8 @@ import {
   MAX_DISTANCE,
 } from '../termQueries';
 
+const MAX_SAME_UNIT_RATIO = 50;
+
 function isCorrectable(term: Term | undefined): boolean {
   return term !== undefined && (isAmount(term) || term.quantity?.unit === 'J');
 }
@@ -59,7 +61,12 @@ function correctQuantity(output: Term[], term: Term, object?: Term): boolean {
     subject === findNext(output, oldIndex, t => t.tags.of) ||
     !subject;
   if (term.quantity && old && isCorrectable(old) && isSameSubject) {
-    const unit = term.quantity.unit ?? old.quantity?.unit;
+    // "A liter, no, five hundred" changes the unit along with the number.
+    const ratio = term.quantity.value / (old.quantity?.value ?? 1);
+    const isSameScale =
+      ratio < MAX_SAME_UNIT_RATIO && ratio > 1 / MAX_SAME_UNIT_RATIO;
+    const unit =
+      term.quantity.unit ?? (isSameScale ? old.quantity?.unit : undefined);
     output[oldIndex] = markCorrected({
       ...old,
       quantity: {...term.quantity, unit},

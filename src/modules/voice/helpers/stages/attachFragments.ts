@@ -156,12 +156,23 @@ function isInterjection({terms}: Clause): boolean {
   return terms.every(({tags}) => tags.correction && !tags.retraction);
 }
 
+function appendTerms(clause: Clause, terms: readonly Term[]): Clause {
+  return {...clause, terms: [...clause.terms, ...terms]};
+}
+
 /** Joins each fragment (a clause with no concept) to the clause that it continues. */
 export function attachFragments(clauses: readonly Clause[]): Clause[] {
   const result: Clause[] = [];
   for (const clause of clauses) {
     const previous = result[result.length - 1];
     if (!clause.head && isInterjection(clause)) {
+      // Nothing replaced what "no, wait" takes back.
+      const reversal = clause.terms.find(term => term.tags.reversal);
+      if (reversal && previous?.head) {
+        result[result.length - 1] = appendTerms(previous, [
+          {...reversal, tags: {retraction: true}},
+        ]);
+      }
       continue;
     }
     const resolved =
@@ -177,10 +188,7 @@ export function attachFragments(clauses: readonly Clause[]): Clause[] {
       !hasTag(previous, 'questionMark') &&
       RULES.some(rule => rule(previous, clause));
     if (isAttached) {
-      result[result.length - 1] = {
-        ...previous,
-        terms: [...previous.terms, ...clause.terms],
-      };
+      result[result.length - 1] = appendTerms(previous, clause.terms);
     } else {
       result.push(clause);
     }

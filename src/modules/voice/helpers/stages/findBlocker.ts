@@ -1,4 +1,10 @@
-import {hasQuantity, hasTag, isCompleted} from '../clauseQueries';
+import {
+  hasQuantity,
+  hasTag,
+  hasVerb,
+  isCompleted,
+  isImperative,
+} from '../clauseQueries';
 import type {Blocker, Clause, Tag} from '../lexicon/types';
 import {isPlausibleQuantity} from '../matching/plausibility';
 import {findNext, findPrevious, isDrug, isModifier} from '../termQueries';
@@ -112,6 +118,19 @@ function isHabit(clause: Clause): boolean {
   );
 }
 
+/** "You gave the epi" and "you got a line" ask; "you give the epi" orders. */
+function isAskedOfListener(clause: Clause): boolean {
+  const {terms, head} = clause;
+  return (
+    head?.concept?.type !== 'rhythm' &&
+    terms.some(
+      ({tags, start}) => tags.addressee && head && start < head.start,
+    ) &&
+    !isImperative(clause) &&
+    hasVerb(clause)
+  );
+}
+
 /** Finds why a clause, read alone, is neither a report nor an order. */
 export function findBlocker(clause: Clause): Blocker | undefined {
   const blocker = findWordBlocker(clause);
@@ -123,6 +142,9 @@ export function findBlocker(clause: Clause): Blocker | undefined {
   }
   if (isInfinitive(clause) || isHandover(clause)) {
     return 'preparation';
+  }
+  if (isAskedOfListener(clause)) {
+    return 'question';
   }
   if (isHabit(clause)) {
     return 'doubt';

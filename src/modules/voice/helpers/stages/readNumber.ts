@@ -22,7 +22,12 @@ function readBelowHundred(
     : {value, nextIndex: index + 1};
 }
 
-/** "three hundred", "a hundred and fifty", "2 thousand five hundred". */
+/** True if the next number is one more: "twenty eight twenty nine". */
+function startsCounting(terms: readonly Term[], match: NumberMatch): boolean {
+  return readBelowHundred(terms, match.nextIndex)?.value === match.value + 1;
+}
+
+/** "three hundred",  "a hundred and fifty", "2 thousand five hundred". */
 function readScaled(
   terms: readonly Term[],
   multiplier: NumberMatch,
@@ -37,7 +42,9 @@ function readScaled(
   const head = readBelowHundred(terms, hasAnd ? nextIndex + 1 : nextIndex);
   const rest = head && ((scale > 100 && readScaled(terms, head)) || head);
   // In "amio three hundred and one of epi", the small number starts a new dose.
-  const isOwnNumber = rest && (rest.value < 10 || rest.value >= scale);
+  const isOwnNumber =
+    rest &&
+    (rest.value < 10 || rest.value >= scale || startsCounting(terms, rest));
   return rest && !isOwnNumber
     ? {value: value + rest.value, nextIndex: rest.nextIndex}
     : {value, nextIndex};
@@ -60,7 +67,7 @@ function readElidedHundred(
       ? {value: value * 100 + rest.value * 10, nextIndex: rest.nextIndex + 1}
       : undefined;
   }
-  const isCounting = rest.value === value + 1;
+  const isCounting = rest.value === value + 1 || startsCounting(terms, rest);
   return isCounting
     ? undefined
     : {value: value * 100 + rest.value, nextIndex: rest.nextIndex};

@@ -93,7 +93,7 @@ function classifyNumber(term: Term, index: number, terms: Term[]): Term {
     return term;
   }
   if (terms[index - 1]?.tags.ordinalMarker && !quantity.unit) {
-    return {start, end, tags: {}, ordinal: quantity.value};
+    return {start, end, tags: {trailing: true}, ordinal: quantity.value};
   }
   return isCounting(terms, index)
     ? {start, end, tags: {inertNumber: true}}

@@ -32,7 +32,7 @@ const resolveIn: Rule = (term, index, terms) => {
   if (
     findNext(terms, index, t => t.tags.filler)?.quantity?.unit === 'duration'
   ) {
-    return retag(term, {future: true});
+    return retag(term, {future: true, delay: true});
   }
   const noun = findNext(terms, index, t => isModifier(t) && !t.site && !t.side);
   const subject = findPrevious(
@@ -91,7 +91,9 @@ function isRoute(terms: readonly Term[], index: number): boolean {
   if (isDrugOrFluid(previous) || hasDoseUnit(previous?.quantity)) {
     return true;
   }
-  if (isDrug(next) && !previous?.tags.article) {
+  const isObject =
+    previous?.tags.determiner || previous?.tags.possess || previous?.tags.place;
+  if (isDrug(next) && terms[index]?.route && !isObject) {
     return true;
   }
   const hasOwnVerb =
@@ -198,7 +200,11 @@ const resolveRouteChoice: Rule = (term, index, terms) =>
 const resolveQuestionTag: Rule = (term, index, terms) => {
   const previous = terms[index - 1];
   const isFinal = !terms[index + 1] || terms[index + 1]?.tags.questionMark;
-  return term.tags.questionTag && isFinal && previous && !isModifier(previous)
+  return term.tags.questionTag &&
+    isFinal &&
+    previous &&
+    !isModifier(previous) &&
+    !previous.tags.negation
     ? retag(term, {questionTag: true, doubt: true})
     : undefined;
 };
@@ -284,7 +290,9 @@ const resolveShockNumber: Rule = (term, index, terms) => {
     quantity.value <= MAX_SHOCK_NUMBER &&
     terms[index - 1]?.concept?.type === 'shock' &&
     !terms[index + 1]?.tags.of;
-  return isOrdinal ? {...retag(term, {}), ordinal: quantity.value} : undefined;
+  return isOrdinal
+    ? {...retag(term, {trailing: true}), ordinal: quantity.value}
+    : undefined;
 };
 
 /** "His tube feeds" is another noun, and "calcium glue something" may be another salt. */
@@ -303,7 +311,35 @@ const resolveUnknownCompound: Rule = (term, index, terms) => {
   return isCompound ? retag(term, {unknown: true}) : undefined;
 };
 
+/** "200 joules delivered" is a shock that is not named. */
+const resolveEnergy: Rule = (term, index, terms) => {
+  if (term.quantity?.unit !== 'J') {
+    return undefined;
+  }
+  const verb = findNext(terms, index, t => t.tags.descriptor || t.tags.copula);
+  const isUnnamed = !findPrevious(
+    terms,
+    index,
+    t => t.tags.filler || t.tags.descriptor,
+  )?.concept;
+  return verb?.tags.administer && !verb.tags.order && isUnnamed
+    ? {...term, concept: {type: 'shock', id: 'defibrillation'}}
+    : undefined;
+};
+
+/** "Drawing up epi" has its object after it; "amio drawing up" has it before. */
+const resolveDrawingUp: Rule = (term, index, terms) => {
+  if (!term.tags.request || !term.tags.readiness) {
+    return undefined;
+  }
+  const next = findNext(terms, index, isModifier);
+  const hasObject = isDrugOrFluid(next) || next?.quantity;
+  return retag(term, hasObject ? {request: true} : {readiness: true});
+};
+
 const RULES = [
+  resolveDrawingUp,
+  resolveEnergy,
   resolveUnknownCompound,
   resolveNext,
   resolveShockNumber,

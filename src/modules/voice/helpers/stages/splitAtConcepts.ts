@@ -14,6 +14,14 @@ function belongsToNext(
   if (!quantity || terms[index + 1]?.tags.of) {
     return true;
   }
+  // "SVT at 180", and the first of two numbers in a row.
+  const following = terms[index + 1]?.quantity;
+  if (
+    terms[index - 1]?.tags.at ||
+    (following && following.unit !== 'percent')
+  ) {
+    return false;
+  }
   const isFirstComplete = terms
     .slice(firstStart, index)
     .some(term => term.quantity && isPlausibleQuantity(first, term.quantity));
@@ -33,12 +41,16 @@ function belongsToNext(
 function isLeading(term: Term): boolean {
   const {tags} = term;
   return Boolean(
-    (isModifier(term) && !term.site && !term.side) ||
+    (isModifier(term) && !term.site && !term.side && !tags.trailing) ||
       isPlainFiller(term) ||
       tags.topic ||
       tags.embedding ||
       tags.alternative ||
       tags.negation ||
+      tags.request ||
+      tags.doubt ||
+      (tags.future && tags.embedding) ||
+      (tags.auxiliary && !tags.copula) ||
       tags.possess ||
       (tags.observe && !tags.place && !tags.trailing),
   );

@@ -38,6 +38,7 @@ function expectsComplement({tags}: Term): boolean {
       tags.determiner ||
       tags.topic ||
       tags.request ||
+      tags.narrator ||
       (tags.order && !tags.trailing),
   );
 }
@@ -79,6 +80,9 @@ function isOpener(terms: readonly Term[], term: Term, index: number): boolean {
       tags.subordinate ||
       tags.request ||
       tags.retraction ||
+      (tags.narrator &&
+        !terms[index - 1]?.tags.preposition &&
+        !terms[index - 1]?.tags.topic) ||
       isLeadingVerb ||
       mood === 'order' ||
       mood === 'progress' ||
@@ -96,6 +100,14 @@ function opensClause(terms: readonly Term[], term: Term, index: number) {
   const previous = findPrevious(terms, index);
   if (!previous || term.tags.question || term.tags.condition) {
     return !previous?.tags.question && !previous?.tags.embedding;
+  }
+  // "Don't, it's too early".
+  if (
+    previous.tags.denial &&
+    term.tags.subject &&
+    terms[index + 1]?.tags.copula
+  ) {
+    return true;
   }
   // In "no shocking" and "no pushing epi", the negation governs the verb.
   const isNegated =

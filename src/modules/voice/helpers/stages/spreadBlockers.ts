@@ -56,13 +56,19 @@ const FORWARD_SCOPES: Record<Blocker, Scope> = {
       isCoordinated(target)),
   question: (source, target) =>
     isCoordinated(target) ||
-    (target.isContinuation === true && !hasTag(target, 'copula')) ||
+    (target.isContinuation === true &&
+      !hasTag(target, 'copula') &&
+      !(hasQuantity(target) && isCompleted(target))) ||
     (source.head !== undefined &&
       target.link === 'pause' &&
       isListItem(source, target) &&
       !hasQuantity(target)),
   future: (source, target) =>
     isCoordinated(target) ||
+    // "In two minutes, give epi".
+    (!source.head &&
+      source.terms[0]?.tags.delay === true &&
+      !isPresentReport(target)) ||
     (isListItem(source, target) && isSameList(source, target)),
   doubt: (source, target) =>
     (isCoordinated(target) && !isImperative(target)) ||
@@ -167,9 +173,10 @@ export function spreadBlockers(input: readonly Clause[]): Clause[] {
     if (isCovered && source?.blocker) {
       // A wide scope outlasts the narrow blockers inside it.
       if (
-        clause.blocker &&
-        source.blocker !== 'condition' &&
-        source.blocker !== 'history'
+        clause.blocker === 'condition' ||
+        (clause.blocker &&
+          source.blocker !== 'condition' &&
+          source.blocker !== 'history')
       ) {
         source = clause;
       } else {
