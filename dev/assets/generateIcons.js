@@ -96,6 +96,30 @@ async function writeIosImage(
   });
 }
 
+function copyWatchIcons() {
+  const copyIcon = (sourceDirectory, filePath, destination) =>
+    fs.copyFileSync(
+      path.join(sourceDirectory, filePath),
+      path.join(__dirname, '../..', destination),
+    );
+  const catalog = 'ios/ResuscribeWatch/Assets.xcassets';
+  const appIconPath = 'AppIcon.appiconset/AppIcon.png';
+  copyIcon(IOS_DIRECTORY, appIconPath, `${catalog}/${appIconPath}`);
+  copyIcon(
+    IOS_DIRECTORY,
+    'LaunchLogo.imageset/LaunchLogo@2x.png',
+    `${catalog}/Mark.imageset/Mark.png`,
+  );
+  for (const {name} of ANDROID_DRAWABLES) {
+    const filePath = `drawable/${name}.xml`;
+    copyIcon(
+      ANDROID_DIRECTORY,
+      filePath,
+      `android/wear/src/main/res/${filePath}`,
+    );
+  }
+}
+
 async function generateIcons() {
   ANDROID_DRAWABLES.forEach(writeAndroidDrawable);
   const browser = await chromium.launch({
@@ -108,6 +132,7 @@ async function generateIcons() {
     await writeIosImage(page, image);
   }
   await browser.close();
+  copyWatchIcons();
 }
 
 generateIcons();

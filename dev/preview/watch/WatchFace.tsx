@@ -1,5 +1,5 @@
 import {useEffect, useReducer} from 'react';
-import {formatOffset} from '@helpers/formatDuration';
+import {formatDuration} from '@helpers/formatDuration';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import type {WatchAction} from '@modules/watch/types';
 import {COLORS} from '@styles/tokens';
@@ -68,7 +68,7 @@ function WatchScreen({watch: {client, clock}}: Props) {
   return (
     <div className="watch-code">
       <strong className="watch-elapsed">
-        {formatOffset(phoneNowMs - state.code.startedAt)}
+        Code {formatDuration(phoneNowMs - state.code.startedAt)}
       </strong>
       <Timer {...getCompressionReading(state.code, phoneNowMs)} />
       <Timer {...getEpinephrineReading(state, phoneNowMs)} />

@@ -5,6 +5,7 @@
     <string name="sending">Sending %d…</string>
     <string name="phone_unreachable">Phone unreachable</string>
     <string name="phone_unreachable_queued">No phone · %d queued</string>
+    <string name="code_elapsed">Code %s</string>
     <string name="cpr">CPR</string>
     <string name="paused">Paused</string>
     <string name="check_pulse">Check pulse</string>
