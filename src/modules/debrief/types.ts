@@ -28,7 +28,7 @@ export type Metric<Value> = {value: Value | null; assessment: Assessment};
 
 export type Metrics = {
   firstShockMs: Metric<number>;
-  firstEpinephrineMs: Metric<number>;
+  firstEpinephrineMs: Metric<number> & {precedingShockCount?: number};
   epinephrineIntervalsMs: Metric<number[]>;
   /** From 0 to 1. */
   compressionFraction: Metric<number>;
@@ -104,3 +104,6 @@ export type CodeSummary = {
   /** What the reader must know about the record's completeness. */
   notices: string[];
 };
+
+export const EXPORT_FORMATS = ['text', 'pdf', 'csv'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];

@@ -1,6 +1,95 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileX from 'lucide-react-native/icons/file-x';
+import Share from 'lucide-react-native/icons/share-2';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {ActionButton} from '@components/ActionButton';
+import {EmptyState} from '@components/EmptyState';
+import {Notice} from '@components/Notice';
+import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
+import {ScreenHeader} from '@components/ScreenHeader';
+import {useSubjectValue} from '@hooks/useSubjectValue';
+import {messages} from '@locales/messages';
+import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
+import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
+import {ExportPreview} from '@modules/debrief/components/preview/ExportPreview';
+import {useShareSummary} from '@modules/debrief/hooks/useShareSummary';
+import {EXPORT_FORMATS, type ExportFormat} from '@modules/debrief/types';
 import type {StackScreenProps} from '../routes';
+import {ShareOptions} from './ShareOptions';
 
-export function SharePreviewScreen(_props: StackScreenProps<'SharePreview'>) {
-  return <ScreenFrame>{null}</ScreenFrame>;
+const text = messages.debrief.share;
+
+const TABS = EXPORT_FORMATS.map(value => ({
+  value,
+  label: text.formats[value].tab,
+}));
+
+type ContentProps = {store: CodeLogStore; onBack: () => void};
+
+function ShareContent({store, onBack}: ContentProps) {
+  const log = useSubjectValue(store.log$);
+  const [format, setFormat] = useState<ExportFormat>('text');
+  const [includesVoiceNotes, setIncludesVoiceNotes] = useState(false);
+  const {status, shareAs} = useShareSummary(log, includesVoiceNotes);
+  const isSharing = status === 'sharing';
+
+  return (
+    <>
+      <ScreenHeader
+        title={text.title}
+        subtitle={text.formats[format].purpose}
+        onBack={onBack}
+      />
+      <View className="flex-1 gap-2 px-4">
+        <PillTabs tabs={TABS} value={format} onChange={setFormat} />
+        <ShareOptions
+          log={log}
+          includesVoiceNotes={includesVoiceNotes}
+          onChangeVoiceNotes={setIncludesVoiceNotes}
+          onReview={onBack}
+        />
+        <ExportPreview
+          log={log}
+          format={format}
+          includesVoiceNotes={includesVoiceNotes}
+        />
+        {status === 'failed' && (
+          <Notice
+            tone="danger"
+            icon={CircleAlert}
+            title={messages.common.shareFailed}
+          />
+        )}
+        <ActionButton
+          isLarge
+          icon={Share}
+          label={isSharing ? text.preparing : text.formats[format].action}
+          disabled={isSharing}
+          onPress={() => shareAs(format)}
+        />
+      </View>
+    </>
+  );
+}
+
+export function SharePreviewScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SharePreview'>) {
+  const store = useCodeLogStore(route.params.codeId);
+  const goBack = () => navigation.goBack();
+  return (
+    <ScreenFrame>
+      {store ? (
+        <ShareContent store={store} onBack={goBack} />
+      ) : (
+        <>
+          <ScreenHeader title={text.title} onBack={goBack} />
+          <EmptyState icon={FileX} tone="muted" {...text.unavailable} />
+        </>
+      )}
+    </ScreenFrame>
+  );
 }

@@ -78,6 +78,25 @@ function measureFirstEvent(
   return {value, assessment: assessTarget(value <= limitMs)};
 }
 
+function measureFirstEpinephrine(
+  context: Context,
+): Metrics['firstEpinephrineMs'] {
+  const givenEvents = context.liveEvents.filter(
+    event => !isUnconfirmedOrder(event),
+  );
+  const doseIndex = Math.max(0, givenEvents.findIndex(isEpinephrineBolus));
+  return {
+    ...measureFirstEvent(context, {
+      isMatch: isEpinephrineBolus,
+      isIndicated: isNonShockableRhythm,
+      limitMs: FIRST_EPINEPHRINE_LIMIT_MS,
+    }),
+    precedingShockCount: givenEvents
+      .slice(0, doseIndex)
+      .filter(isDefibrillation).length,
+  };
+}
+
 export function isEpinephrineIntervalMet(intervalMs: number): boolean {
   return (
     intervalMs >= MIN_EPINEPHRINE_INTERVAL_MS &&
@@ -174,11 +193,7 @@ export function calculateMetrics(log: CodeLog, nowMs: number): Metrics {
       isIndicated: isShockableRhythm,
       limitMs: FIRST_SHOCK_LIMIT_MS,
     }),
-    firstEpinephrineMs: measureFirstEvent(context, {
-      isMatch: isEpinephrineBolus,
-      isIndicated: isNonShockableRhythm,
-      limitMs: FIRST_EPINEPHRINE_LIMIT_MS,
-    }),
+    firstEpinephrineMs: measureFirstEpinephrine(context),
     epinephrineIntervalsMs: measureEpinephrineIntervals(context),
     ...measureCompressions(context),
   };

@@ -1,7 +1,8 @@
 import {formatDuration} from '@helpers/formatDuration';
+import {formatMessage} from '@helpers/formatMessage';
 import {SECOND_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
-import type {Measure, Measures, Metric, Metrics} from '../types';
+import type {Assessment, Measure, Measures, Metric, Metrics} from '../types';
 import {
   FIRST_EPINEPHRINE_LIMIT_MS,
   FIRST_SHOCK_LIMIT_MS,
@@ -12,6 +13,14 @@ const {assessments, measures} = messages.debrief;
 
 /** Offsets the floating-point error in products such as 0.57 * 100. */
 const PERCENT_TOLERANCE = 1e-9;
+
+/** With one of these, a null value means that the event is absent, not that its time is unknown. */
+const ABSENT_EVENT_ASSESSMENTS: Assessment[] = [
+  'missed',
+  'otherRhythm',
+  'noInitialRhythm',
+  'earlyRosc',
+];
 
 type MeasureMessages = {
   title: string;
@@ -50,18 +59,42 @@ function describeMeasure<Value>(
   };
 }
 
+/** Reads "None" if the log has no such event at all. */
+function describeFirstEvent(
+  metric: Metric<number>,
+  measureMessages: MeasureMessages,
+  limitMs: number,
+): Measure {
+  const measure = describeMeasure(metric, measureMessages, offsetMs =>
+    formatAgainstLimit(offsetMs, limitMs),
+  );
+  return ABSENT_EVENT_ASSESSMENTS.includes(metric.assessment)
+    ? {...measure, value: measure.value ?? measures.none}
+    : measure;
+}
+
+function describeFirstEpinephrine(metric: Metrics['firstEpinephrineMs']) {
+  const {precedingShockCount: count} = metric;
+  const {afterShock, otherRhythm} = measures.firstEpinephrine;
+  const measureMessages = {
+    ...measures.firstEpinephrine,
+    otherRhythm: count ? formatMessage(afterShock, {count}) : otherRhythm,
+  };
+  return describeFirstEvent(
+    metric,
+    measureMessages,
+    FIRST_EPINEPHRINE_LIMIT_MS,
+  );
+}
+
 export function describeMeasures(metrics: Metrics): Measures {
   return {
-    firstShockMs: describeMeasure(
+    firstShockMs: describeFirstEvent(
       metrics.firstShockMs,
       measures.firstShock,
-      offsetMs => formatAgainstLimit(offsetMs, FIRST_SHOCK_LIMIT_MS),
+      FIRST_SHOCK_LIMIT_MS,
     ),
-    firstEpinephrineMs: describeMeasure(
-      metrics.firstEpinephrineMs,
-      measures.firstEpinephrine,
-      offsetMs => formatAgainstLimit(offsetMs, FIRST_EPINEPHRINE_LIMIT_MS),
-    ),
+    firstEpinephrineMs: describeFirstEpinephrine(metrics.firstEpinephrineMs),
     compressionFraction: describeMeasure(
       metrics.compressionFraction,
       measures.compressionFraction,

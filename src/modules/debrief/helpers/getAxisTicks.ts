@@ -1,23 +1,32 @@
+import {formatDuration} from '@helpers/formatDuration';
 import {formatQuantity} from '@helpers/formatNumber';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@helpers/timeUnits';
 
-const SCALES = [
-  {unit: 's', unitMs: SECOND_MS, steps: [5, 15, 30]},
-  {unit: 'min', unitMs: MINUTE_MS, steps: [1, 2, 5, 10, 15, 30]},
-  {unit: 'h', unitMs: HOUR_MS, steps: [1, 2, 6, 12]},
-].flatMap(({steps, ...scale}) => steps.map(step => ({...scale, step})));
+const STEPS_MS = [
+  ...[5, 15, 30].map(seconds => seconds * SECOND_MS),
+  ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE_MS),
+  ...[1, 2, 6, 12].map(hours => hours * HOUR_MS),
+];
+
+function formatTick(offsetMs: number, stepMs: number): string {
+  if (stepMs < MINUTE_MS) {
+    return formatDuration(offsetMs);
+  }
+  return stepMs < HOUR_MS
+    ? formatQuantity(offsetMs / MINUTE_MS, 'min')
+    : formatQuantity(offsetMs / HOUR_MS, 'h');
+}
 
 /** Round times from 0 to `durationMs`, at least `minStepMs` apart. */
 export function getAxisTicks(durationMs: number, minStepMs: number) {
-  const {unit, unitMs, step} = SCALES.find(
-    scale => scale.step * scale.unitMs >= minStepMs,
-  ) ?? {unit: 'd', unitMs: DAY_MS, step: Math.ceil(minStepMs / DAY_MS)};
-  const stepMs = step * unitMs;
+  const stepMs =
+    STEPS_MS.find(candidateMs => candidateMs >= minStepMs) ??
+    Math.ceil(minStepMs / DAY_MS) * DAY_MS;
   return Array.from(
     {length: Math.floor(durationMs / stepMs) + 1},
     (_, index) => ({
       offsetMs: index * stepMs,
-      label: index === 0 ? '0' : formatQuantity(index * step, unit),
+      label: formatTick(index * stepMs, stepMs),
     }),
   );
 }
