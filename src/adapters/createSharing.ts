@@ -10,7 +10,8 @@ import type {DevicePlatform} from './DevicePlatform';
 const ANDROID_RETENTION_MS = 5 * MINUTE_MS;
 /** An Android intent must fit a 1 MB Binder buffer; longer text is shared as a file. */
 const MAX_INTENT_TEXT_LENGTH = 100_000;
-const US_LETTER_PT = {width: 612, height: 792};
+/** US Letter in points. Without `textZoom`, Android scales the text by the system font size. */
+const PRINT_OPTIONS = {width: 612, height: 792, textZoom: 100};
 
 /** Inside the cache directory, which react-native-share's FileProvider exposes. */
 const EXPORT_DIRECTORY_NAME = 'exports';
@@ -108,7 +109,7 @@ export function createSharing({
       shareFile(fileName, 'csv', file => file.write(csv)),
     sharePdf: ({fileName, html}) =>
       shareFile(fileName, 'pdf', async file => {
-        const {uri} = await print.printToFileAsync({html, ...US_LETTER_PT});
+        const {uri} = await print.printToFileAsync({html, ...PRINT_OPTIONS});
         await new File(uri).move(file);
       }),
   };
