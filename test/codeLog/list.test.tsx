@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   createDrugContent,
   createNoteContent,
+  createPulseCheckContent,
   createRhythmContent,
   createShockContent,
 } from '@modules/codes/helpers/createContent';
@@ -18,12 +19,14 @@ test('the header shows the day, start, duration and outcome', async () => {
 
 test('each row shows its offset, clock time, description and marks', async () => {
   await openCodeLog(code => {
+    code.tapEvent(76, createPulseCheckContent());
     code.tapEvent(82, createRhythmContent('vf'));
     code.tapEvent(91, createShockContent(200));
     code.speakEvent(276, EPINEPHRINE, 'order');
   });
   expect(getRowTexts()).toEqual([
     '00:00 | 10:00:00 | Compressions started | Tap',
+    '01:16 | 10:01:16 | Pulse check | Tap',
     '01:22 | 10:01:22 | VF | Initial rhythm · Tap',
     '01:31 | 10:01:31 | Shock 1 · 200 J | Tap',
     '01:31 | 10:01:31 | Compressions started | Automatic',
