@@ -9,8 +9,8 @@ import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext, Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import {DoubleTapGuard} from '@modules/codes/components/live/DoubleTapGuard';
-import {PauseBadge} from '@modules/codes/components/live/PauseBadge';
 import {PulseCheckChoices} from '@modules/codes/components/live/PulseCheckChoices';
+import {TimerCards} from '@modules/codes/components/live/TimerCards';
 import {
   CODE_SCREEN_FONT_SCALE,
   useIsCompact,
@@ -49,7 +49,7 @@ export function PulseCheckScreen({
     <ScreenFrame>
       <MaxFontScaleContext value={CODE_SCREEN_FONT_SCALE}>
         <DoubleTapGuard
-          className={`flex-1 gap-2 ${isCompact ? 'px-3' : 'px-4'}`}>
+          className={`flex-1 ${isCompact ? 'gap-1.5 px-3' : 'gap-2 px-4'}`}>
           <View
             className={`flex-row items-center ${isCompact ? 'h-12' : 'h-14'}`}>
             <GlyphButton
@@ -65,9 +65,9 @@ export function PulseCheckScreen({
               className="flex-1">
               {messages.liveCode.buttons.pulseCheck}
             </Typography>
-            {store && <PauseBadge store={store} />}
           </View>
-          <TranscriptStrip />
+          {store && <TimerCards store={store} />}
+          {!isCompact && <TranscriptStrip />}
           {store && <PulseCheckChoices store={store} />}
         </DoubleTapGuard>
       </MaxFontScaleContext>

@@ -1,22 +1,34 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {formatDuration} from '@helpers/formatDuration';
 import {formatMessage} from '@helpers/formatMessage';
 import {SECOND_MS} from '@helpers/timeUnits';
+import {useNowMs} from '@hooks/useNowMs';
+import {useSubjectSelector} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {createCompressionsContent} from '../../helpers/createContent';
-import {COMPRESSION_CYCLE_MS, LONG_PAUSE_MS} from '../../helpers/timers';
+import {
+  COMPRESSION_CYCLE_MS,
+  getCompressionTimer,
+  LONG_PAUSE_MS,
+} from '../../helpers/timers';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
 import {TimerCard} from './TimerCard';
-import {useCompressionTimer} from './useCompressionTimer';
 
 const text = messages.liveCode.compressions;
 
-type Props = {store: CodeLogStore; onCheckPulse: () => void};
+type Props = {store: CodeLogStore; onCheckPulse?: () => void};
 
 export function CompressionCard({store, onCheckPulse}: Props) {
-  const timer = useCompressionTimer(store);
+  const compressions = useSubjectSelector(
+    store.log$,
+    log => log.state.compressions,
+  );
+  const nowMs = useNowMs(
+    SECOND_MS,
+    compressions.status === 'notStarted' ? 0 : compressions.sinceMs,
+  );
+  const timer = getCompressionTimer(compressions, nowMs);
 
   const createRecorder = (action: 'start' | 'pause') => () =>
     store.recordEvent({
@@ -66,11 +78,12 @@ export function CompressionCard({store, onCheckPulse}: Props) {
         time={`+${formatDuration(timer.overdueMs)}`}
         progress={{fraction: 1, tone: 'danger'}}
         detail={text.overdueDetail}
-        action={{
-          icon: ChevronRight,
-          label: text.overdue,
-          onPress: onCheckPulse,
-        }}
+        action={
+          onCheckPulse && {
+            label: text.overdue,
+            onPress: onCheckPulse,
+          }
+        }
       />
     );
   }

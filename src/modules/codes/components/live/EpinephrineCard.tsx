@@ -33,7 +33,7 @@ export function EpinephrineCard({store, isInRosc}: Props) {
     return (
       <TimerCard
         title={text.noDose}
-        time={text.noTime}
+        time={null}
         progress={{fraction: 0, tone: 'brand'}}
         detail={formatMessage(text.interval, {minutes: epinephrineIntervalMin})}
       />

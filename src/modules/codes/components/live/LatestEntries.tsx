@@ -96,10 +96,12 @@ function EntryList({store, onCorrect}: Omit<Props, 'onOpenLog'>) {
           onUndo={event.id === state.latestEntry?.id ? undoEntry : undefined}
         />
       ))}
-      {rows.length === 0 && (
-        <Typography variant="bodyMedium" color="muted" className="px-3 py-2">
-          {text.empty}
-        </Typography>
+      {rows.length <= 1 && (
+        <View pointerEvents="none" className="w-full px-3 py-1">
+          <Typography variant="bodyMedium" color="muted">
+            {text.hint}
+          </Typography>
+        </View>
       )}
     </View>
   );

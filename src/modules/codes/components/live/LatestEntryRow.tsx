@@ -40,7 +40,8 @@ export const LatestEntryRow = memo(function LatestEntryRowView({
 }: Props) {
   const isCompact = useIsCompact();
   const isUnsaved = useIsEventUnsaved(event);
-  const sourceIcon = SOURCE_ICONS[event.source];
+  const sourceIcon =
+    onUndo && isCompact ? undefined : SOURCE_ICONS[event.source];
   const offset = formatOffset(event.occurredAt.epochMs - startedAtMs);
   const description = describeEvent(event);
   const marks = [
@@ -50,6 +51,7 @@ export const LatestEntryRow = memo(function LatestEntryRowView({
   ]
     .filter(Boolean)
     .join(' · ');
+  const clinicalVariant = isCompact ? 'labelLarge' : 'titleMedium';
   const savedMarkColor = needsReview(event) ? 'warning' : 'muted';
 
   return (
@@ -71,9 +73,10 @@ export const LatestEntryRow = memo(function LatestEntryRowView({
         <EventIcon content={event} />
         <View className="flex-1">
           <Typography
-            variant={isCompact ? 'labelLarge' : 'titleMedium'}
+            variant={isClinical(event) ? clinicalVariant : 'bodyMedium'}
             color={isClinical(event) ? 'foreground' : 'warning'}
-            numberOfLines={1}>
+            // An ellipsis would hide the dose.
+            numberOfLines={isClinical(event) ? 2 : 1}>
             {description}
           </Typography>
           {marks !== '' && (

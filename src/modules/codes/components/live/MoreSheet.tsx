@@ -123,7 +123,7 @@ export function MoreSheet({store}: {store: CodeLogStore}) {
         {MENU_ITEMS.map(({label, icon, tone, isFilled, renderSheet}) => (
           <Touchable
             key={label}
-            className="min-h-24 grow basis-[30%] items-center justify-center gap-1 rounded-card bg-raised px-1 py-2"
+            className="min-h-24 grow basis-[30%] items-center gap-1 rounded-card bg-raised px-1 pb-2 pt-5"
             onPress={() => openSheet(renderSheet({store, tappedAtMs}))}>
             <Glyph icon={icon} color={tone} isFilled={isFilled} size={24} />
             <Typography

@@ -35,12 +35,17 @@ export function QuickButton({tone, ...props}: ButtonProps & {tone: Tone}) {
   const isCompact = useIsCompact();
   return (
     <Touchable
-      className={`flex-1 items-center justify-center rounded-button bg-raised ${
+      className={`shrink grow items-center justify-center rounded-button bg-raised ${
         isCompact ? 'h-12' : 'h-14 gap-0.5'
       }`}
       {...getPressProps(props)}>
       <Glyph icon={props.icon} isFilled={props.isFilled} color={tone} />
-      <Typography variant="labelMedium" numberOfLines={1} adjustsFontSizeToFit>
+      {/* The minimum keeps the buttons equal, until large text makes one label wider. */}
+      <Typography
+        variant="labelMedium"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="min-w-[70px] text-center">
         {props.label}
       </Typography>
     </Touchable>
@@ -58,8 +63,8 @@ export function MainButton({
     // The wrapper gives a bordered button the same width as its neighbor.
     <View className="flex-1">
       <Touchable
-        className={`flex-row items-center justify-center gap-2 rounded-card ${
-          isCompact ? 'h-[52px]' : 'h-16'
+        className={`flex-row items-center justify-center rounded-card ${
+          isCompact ? 'h-[52px] gap-1' : 'h-16 gap-1.5'
         } ${className}`}
         {...getPressProps(props)}>
         <Glyph
@@ -84,6 +89,6 @@ export function MainButton({
 
 // The largest sizes at which "Pulse Check" fits with 130% text.
 const styles = StyleSheet.create({
-  compactLabel: {fontSize: 17},
-  regularLabel: {fontSize: 18},
+  compactLabel: {fontSize: 16},
+  regularLabel: {fontSize: 17},
 });

@@ -1,7 +1,9 @@
+import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {ChoiceGroup} from '@components/ChoiceGroup';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useSheet} from '@components/sheet/useSheet';
+import {Typography} from '@components/Typography';
 import {formatMessage} from '@helpers/formatMessage';
 import {useSubjectSelector} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
@@ -50,13 +52,18 @@ export function ReversibleCausesSheet({store}: {store: CodeLogStore}) {
         />
       }>
       {CAUSES.map(({id, label}) => (
-        <ChoiceGroup
-          key={id}
-          label={label}
-          choices={STATUS_CHOICES}
-          value={statuses.get(id)?.value ?? null}
-          onChange={status => toggleStatus(id, status)}
-        />
+        <View key={id} className="gap-1">
+          <Typography aria-hidden variant="titleMedium">
+            {label}
+          </Typography>
+          <ChoiceGroup
+            isLabelHidden
+            label={label}
+            choices={STATUS_CHOICES}
+            value={statuses.get(id)?.value ?? null}
+            onChange={status => toggleStatus(id, status)}
+          />
+        </View>
       ))}
     </SheetLayout>
   );

@@ -9,6 +9,7 @@ import {
 } from '@modules/catalog/helpers/rhythms';
 import type {Rhythm} from '@modules/catalog/types';
 import {RhythmStrip} from '../RhythmStrip';
+import {useIsCompact} from './useIsCompact';
 
 type Props = {
   rhythm: Rhythm;
@@ -19,6 +20,7 @@ type Props = {
 
 /** An arrest rhythm. The card fills the height of its row. */
 export function RhythmCard({rhythm, isSelected, onPress}: Props) {
+  const isCompact = useIsCompact();
   const label = getRhythmLabel(rhythm);
   const color = isShockableRhythm(rhythm) ? 'danger' : 'info';
   return (
@@ -35,7 +37,9 @@ export function RhythmCard({rhythm, isSelected, onPress}: Props) {
         </View>
       </View>
       <View className="flex-row items-center justify-between">
-        <Typography variant="headlineSmall">{label}</Typography>
+        <Typography variant={isCompact ? 'titleLarge' : 'headlineSmall'}>
+          {label}
+        </Typography>
         {isSelected && <Glyph icon={Check} size={24} />}
       </View>
     </Touchable>

@@ -3,21 +3,23 @@ import {Glyph, type IconComponent} from '@components/Glyph';
 import {ProgressTrack} from '@components/ProgressTrack';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import {messages} from '@locales/messages';
 import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
 import {useIsCompact} from './useIsCompact';
 
 export type TimerAction = {
-  icon: IconComponent;
+  icon?: IconComponent;
   /** The accessibility label of the card. */
   label: string;
-  /** Shown beside the icon. */
+  /** Shown beside the icon, or instead of it on a compact screen. */
   caption?: string;
   onPress: () => void;
 };
 
 export type TimerCardProps = {
   title: string;
-  time: string;
+  /** Null for a timer that has not started. */
+  time: string | null;
   detail: string;
   /** Tints the card, for a state that needs attention. */
   tone?: Tone;
@@ -40,6 +42,7 @@ export function TimerCard({
     isCompact ? 'py-1.5' : 'py-3'
   } ${tone ? TINT_CLASS_NAMES[tone] : 'bg-surface'}`;
   const color = tone ?? 'muted';
+  const icon = isCompact && action?.caption ? undefined : action?.icon;
 
   const content = (
     <>
@@ -52,7 +55,7 @@ export function TimerCard({
           className="flex-1">
           {title}
         </Typography>
-        {action && <Glyph icon={action.icon} color={color} size={16} />}
+        {icon && <Glyph icon={icon} color={color} size={16} />}
         {action?.caption !== undefined && (
           <Typography variant="labelMedium" color={color}>
             {action.caption}
@@ -61,12 +64,12 @@ export function TimerCard({
       </View>
       <Typography
         variant="headlineLarge"
-        color={tone ?? 'foreground'}
+        color={time === null ? 'outline' : tone ?? 'foreground'}
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
         style={isCompact ? styles.compactTime : styles.regularTime}>
-        {time}
+        {time ?? messages.liveCode.noTime}
       </Typography>
       <View className={`h-1.5 ${isCompact ? 'mb-1' : 'mb-2'}`}>
         {progress && (

@@ -5,7 +5,11 @@ import {CompressionCard} from './CompressionCard';
 import {EpinephrineCard} from './EpinephrineCard';
 import {RoscCard} from './RoscCard';
 
-type Props = {store: CodeLogStore; onCheckPulse: () => void};
+type Props = {
+  store: CodeLogStore;
+  /** Makes the card of an overdue cycle a button. */
+  onCheckPulse?: () => void;
+};
 
 export function TimerCards({store, onCheckPulse}: Props) {
   const roscAtMs = useSubjectSelector(
