@@ -79,3 +79,16 @@ test('a row shows "Not saved yet" until its write succeeds', async () => {
   await advanceClock(30_000);
   expect(getRowTexts().at(-1)).not.toContain('Not saved yet');
 });
+
+test('the Debrief tab replaces the rows', async () => {
+  await openCodeLog();
+  await tapControl('Debrief', 'tab');
+  expect(screen.getByText('First shock')).toBeOnTheScreen();
+  expect(getRowTexts()).toEqual([]);
+});
+
+test('Share summary leaves the log for the share preview', async () => {
+  await openCodeLog();
+  await tapControl('Share summary');
+  expect(screen.queryByRole('button', {name: 'Add past event'})).toBeNull();
+});

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   createAirwayContent,
   createDrugContent,
@@ -6,8 +6,13 @@ import {
   createRhythmContent,
   createShockContent,
 } from '@modules/codes/helpers/createContent';
-import {speakPhrase, tapControl, typeText} from '../support/appDriver';
-import {decideEntry, getRowTexts, openCodeLog} from './openCodeLog';
+import {
+  getControl,
+  speakPhrase,
+  tapControl,
+  typeText,
+} from '../support/appDriver';
+import {getRowTexts, openCodeLog} from './openCodeLog';
 
 const EPINEPHRINE = createDrugContent('epinephrine', {dose: 1});
 const AMIODARONE = createDrugContent('amiodarone', {dose: 300});
@@ -36,7 +41,7 @@ test('one tap decides each entry, flagged events first', async () => {
   });
   expect(screen.getByText('1 of 4')).toBeOnTheScreen();
   for (const name of ['Given', 'Not given', 'Keep', 'Discard']) {
-    await decideEntry(name);
+    await tapControl(name);
   }
   expect(screen.getByText('All entries checked')).toBeOnTheScreen();
 
@@ -51,7 +56,7 @@ test('one tap decides each entry, flagged events first', async () => {
 
 test('a double tap decides one entry', async () => {
   const app = await openReview(recordOrders);
-  await tapControl('Given');
+  fireEvent.press(getControl('Given'));
   await tapControl('Given');
   expect(app.readStoredLog().state.reviewCount).toBe(1);
 });
@@ -71,15 +76,15 @@ test('Fix saves the correction and continues with the next entry', async () => {
 
 test('a skipped entry stays flagged', async () => {
   await openReview(recordOrders);
-  await decideEntry('Skip');
-  await decideEntry('Given');
+  await tapControl('Skip');
+  await tapControl('Given');
   expect(screen.getByText('1 entry still to check')).toBeOnTheScreen();
 });
 
 test('the remaining voice notes are left out at once, into one row', async () => {
   await openReview(code => recordVoiceNotes(code, 30));
-  await decideEntry('Keep');
-  await decideEntry('Leave out all 29 voice notes');
+  await tapControl('Keep');
+  await tapControl('Leave out all 29 voice notes');
   await tapControl('Done');
 
   expect(getRowTexts().slice(1)).toEqual([
@@ -90,7 +95,7 @@ test('the remaining voice notes are left out at once, into one row', async () =>
 
 test('Undo restores what was just discarded', async () => {
   const app = await openReview(code => recordVoiceNotes(code, 3));
-  await decideEntry('Leave out all 3 voice notes');
+  await tapControl('Leave out all 3 voice notes');
   await tapControl('Undo');
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   expect(app.readStoredLog().state.reviewCount).toBe(3);
@@ -99,7 +104,7 @@ test('Undo restores what was just discarded', async () => {
 test('an order spoken during the review does not replace the entry on screen', async () => {
   await openReview(code => recordVoiceNotes(code, 1), {outcome: null});
   await speakPhrase('give 1 mg epi');
-  await decideEntry('Keep');
+  await tapControl('Keep');
   expect(screen.getByText('1 entry still to check')).toBeOnTheScreen();
 });
 

@@ -19,6 +19,9 @@ module.exports = async phone => {
   await phone.loadSampleData();
   await tapText('02:12');
   await captureState('ended');
+  await tapControl('Debrief', 'tab');
+  await captureState('debrief');
+  await tapControl('Log', 'tab');
 
   await page.getByText('Voice · Heard 3 times').click();
   await captureState('editDrug');

@@ -5,6 +5,7 @@ import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
 import {CatalogPicker} from '@modules/codes/components/forms/CatalogPicker';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {BackButton} from '../BackButton';
+import {SheetStep} from '../SheetStep';
 import type {MenuEntry} from './eventMenu';
 import {NewEventSheet} from './NewEventSheet';
 
@@ -22,12 +23,14 @@ export function AddEventSheet({menu, backButton, ...formProps}: Props) {
 
   if ('content' in menu) {
     return (
-      <NewEventSheet
-        title={menu.label}
-        initialContent={menu.content}
-        backButton={backButton}
-        {...formProps}
-      />
+      <SheetStep>
+        <NewEventSheet
+          title={menu.label}
+          initialContent={menu.content}
+          backButton={backButton}
+          {...formProps}
+        />
+      </SheetStep>
     );
   }
   if (pickedEntry) {
@@ -41,14 +44,16 @@ export function AddEventSheet({menu, backButton, ...formProps}: Props) {
   }
   const hasSeveralTypes = new Set(menu.entries.map(({type}) => type)).size > 1;
   return (
-    <SheetLayout title={menu.label} headerAction={backButton}>
-      <CatalogPicker
-        entries={menu.entries}
-        getAppearance={
-          hasSeveralTypes ? ({type}) => EVENT_APPEARANCES[type] : undefined
-        }
-        onPick={setPickedEntry}
-      />
-    </SheetLayout>
+    <SheetStep>
+      <SheetLayout title={menu.label} headerAction={backButton}>
+        <CatalogPicker
+          entries={menu.entries}
+          getAppearance={
+            hasSeveralTypes ? ({type}) => EVENT_APPEARANCES[type] : undefined
+          }
+          onPick={setPickedEntry}
+        />
+      </SheetLayout>
+    </SheetStep>
   );
 }

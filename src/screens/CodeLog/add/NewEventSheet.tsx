@@ -3,6 +3,7 @@ import {ActionButton} from '@components/ActionButton';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import type {Timestamp} from '@helpers/timestamp';
 import {messages} from '@locales/messages';
+import {DoseSecondLook} from '@modules/codes/components/forms/DoseSecondLook';
 import {EventFields} from '@modules/codes/components/forms/EventFields';
 import {useEventForm} from '@modules/codes/components/forms/useEventForm';
 import type {EventContent} from '@modules/codes/eventContent';
@@ -61,11 +62,14 @@ export function NewEventSheet({
       hasUnsavedChanges={isDirty}
       headerAction={!isDirty && backButton}
       footer={
-        <ActionButton
-          isLarge
-          label={messages.codeLog.add.submit}
-          onPress={form.handleSubmit(addEvent)}
-        />
+        <>
+          <DoseSecondLook form={form} />
+          <ActionButton
+            isLarge
+            label={messages.codeLog.add.submit}
+            onPress={form.handleSubmit(addEvent)}
+          />
+        </>
       }>
       <TimeField form={time} />
       <EventFields form={form} isCorrection />

@@ -7,6 +7,7 @@ import {useShowToast} from '@components/ToastProvider';
 import {formatMessage} from '@helpers/formatMessage';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
+import {DoseSecondLook} from '@modules/codes/components/forms/DoseSecondLook';
 import {EventFields} from '@modules/codes/components/forms/EventFields';
 import {useEventForm} from '@modules/codes/components/forms/useEventForm';
 import type {EventContent} from '@modules/codes/eventContent';
@@ -110,38 +111,45 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
 
   return (
     <SheetLayout
-      title={getSheetTitle(form.isDirty ? form.content ?? event : event)}
+      title={
+        form.isDirty && event.type !== 'note'
+          ? form.label
+          : getSheetTitle(event)
+      }
       subtitle={describeOrigin(event)}
       hasUnsavedChanges={isDirty}
       headerAction={!isDirty && backButton}
       footer={
-        <ButtonRow>
-          {event.type === 'note' ? (
-            <DeleteNoteButton onDelete={() => store.deleteNote(event.id)} />
-          ) : (
-            <ActionButton
-              variant="dangerText"
-              className="flex-1"
-              label={text.void}
-              onPress={voidEvent}
-            />
-          )}
-          {isUnreviewedVoiceNote(event) && !isDirty ? (
-            <ActionButton
-              isLarge
-              className="flex-1"
-              label={text.keep}
-              onPress={() => runCommand(store.keepNote)}
-            />
-          ) : (
-            <ActionButton
-              isLarge
-              className="flex-1"
-              label={getSaveLabel(event)}
-              onPress={form.handleSubmit(saveEvent)}
-            />
-          )}
-        </ButtonRow>
+        <>
+          <DoseSecondLook form={form} />
+          <ButtonRow>
+            {event.type === 'note' ? (
+              <DeleteNoteButton onDelete={() => store.deleteNote(event.id)} />
+            ) : (
+              <ActionButton
+                variant="dangerText"
+                className="flex-1"
+                label={text.void}
+                onPress={voidEvent}
+              />
+            )}
+            {isUnreviewedVoiceNote(event) && !isDirty ? (
+              <ActionButton
+                isLarge
+                className="flex-1"
+                label={text.keep}
+                onPress={() => runCommand(store.keepNote)}
+              />
+            ) : (
+              <ActionButton
+                isLarge
+                className="flex-1"
+                label={getSaveLabel(event)}
+                onPress={form.handleSubmit(saveEvent)}
+              />
+            )}
+          </ButtonRow>
+        </>
       }>
       {warnings !== '' && (
         <Notice tone="warning" icon={CircleAlert} title={warnings} />

@@ -5,6 +5,7 @@ import {Glyph} from '@components/Glyph';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
 import {formatClockTimeWithSeconds} from '@helpers/formatTimestamp';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {messages} from '@locales/messages';
 import {EventIcon} from '@modules/codes/components/EventIcon';
 import {describeEvent} from '@modules/codes/helpers/describeEvent';
@@ -20,8 +21,6 @@ import {
 
 const text = messages.codeLog.row;
 
-/** The times share the row with the description, which needs the width more. */
-const MAX_TIME_SCALE = 1.3;
 const MAX_DESCRIPTION_LINES = 4;
 
 function RowWarning({
@@ -55,6 +54,7 @@ export const EventRow = memo(function EventRowView({
   onPress,
 }: Props) {
   const isUnsaved = useIsEventUnsaved(event);
+  const isStacked = useIsLargeText();
   const isStruck = isVoided(event);
   const warnings = describeWarnings(event);
   const origin = describeOrigin(event);
@@ -62,27 +62,25 @@ export const EventRow = memo(function EventRowView({
   return (
     <Touchable
       onPress={() => onPress(event.id)}
-      className={`min-h-14 flex-row items-center gap-3 px-3 py-2 ${
+      className={`min-h-14 flex-row flex-wrap items-center gap-x-3 px-3 py-2 ${
         event.type === 'note' && !isStruck ? 'bg-warningTint' : ''
       }`}>
-      <View>
+      <View
+        className={
+          isStacked ? 'flex-1 flex-row flex-wrap items-baseline gap-x-2' : ''
+        }>
         <Typography
           variant="titleMedium"
           color={isStruck ? 'muted' : 'foreground'}
-          isTabular
-          maxFontSizeMultiplier={MAX_TIME_SCALE}>
+          isTabular>
           {formatEventOffset(event, startedAtMs)}
         </Typography>
-        <Typography
-          variant="bodySmall"
-          color="muted"
-          isTabular
-          maxFontSizeMultiplier={MAX_TIME_SCALE}>
+        <Typography variant="bodySmall" color="muted" isTabular>
           {formatClockTimeWithSeconds(event.occurredAt)}
         </Typography>
       </View>
       <EventIcon content={event} hasCircle isMuted={isStruck} />
-      <View className="flex-1">
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         <Typography
           variant="titleMedium"
           color={isStruck ? 'muted' : 'foreground'}

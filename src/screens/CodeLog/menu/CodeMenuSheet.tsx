@@ -13,6 +13,7 @@ import {useActiveCode} from '@modules/codes/hooks/useActiveCode';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {Code} from '@modules/codes/types';
 import {SEPARATOR} from '../describeEntry';
+import {SheetStep} from '../SheetStep';
 import {CodeDetailsSheet} from './CodeDetailsSheet';
 import {CodeTimesSheet} from './CodeTimesSheet';
 
@@ -67,12 +68,14 @@ export function CodeMenuSheet({store, code, onReopen, onDelete}: Props) {
             disabled={hasActiveCode}
             onPress={() =>
               openSheet(
-                <ConfirmationSheet
-                  title={text.reopenTitle}
-                  detail={text.reopenDetail}
-                  confirmLabel={text.reopen}
-                  onConfirm={onReopen}
-                />,
+                <SheetStep>
+                  <ConfirmationSheet
+                    title={text.reopenTitle}
+                    detail={text.reopenDetail}
+                    confirmLabel={text.reopen}
+                    onConfirm={onReopen}
+                  />
+                </SheetStep>,
               )
             }
           />

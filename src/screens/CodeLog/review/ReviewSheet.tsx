@@ -1,14 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {ActionButton} from '@components/ActionButton';
-import {ListRow} from '@components/ListRow';
-import {Notice} from '@components/Notice';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
-import {formatCount} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
-import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
 import {createAirwayContent} from '@modules/codes/helpers/createContent';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';
@@ -16,16 +8,11 @@ import {AddEventSheet} from '../add/AddEventSheet';
 import {createEntry, RHYTHM_MENU, type MenuEntry} from '../add/eventMenu';
 import {BackButton} from '../BackButton';
 import {EditEventSheet} from '../edit/EditEventSheet';
-import {SheetSection} from '../SheetSection';
-import {
-  AIRWAY_CONFIRMATION_ID,
-  findChartGaps,
-  type ChartGap,
-} from './chartGaps';
+import {SheetStep} from '../SheetStep';
+import {AIRWAY_CONFIRMATION_ID, type ChartGap} from './chartGaps';
 import {ReviewStep} from './ReviewStep';
+import {ReviewSummary} from './ReviewSummary';
 import {useReviewQueue} from './useReviewQueue';
-
-const text = messages.codeLog.review;
 
 const MENUS_BY_GAP_KIND: Record<ChartGap['kind'], MenuEntry> = {
   initialRhythm: {...RHYTHM_MENU, label: messages.codeLog.row.initialRhythm},
@@ -34,18 +21,19 @@ const MENUS_BY_GAP_KIND: Record<ChartGap['kind'], MenuEntry> = {
 
 /** Steps through the entries to check, then lists what the code sheet lacks. */
 export function ReviewSheet({store}: {store: CodeLogStore}) {
-  const {closeSheet} = useSheet();
   const queue = useReviewQueue(store);
   const [openForm, setOpenForm] = useState<
     {event: LogEvent} | {gap: ChartGap} | null
   >(null);
-  const {current, unreviewedCount} = queue;
+  const {current} = queue;
 
   if (openForm) {
     const onDone = () => setOpenForm(null);
     const props = {store, onDone, backButton: <BackButton onPress={onDone} />};
     return 'event' in openForm ? (
-      <EditEventSheet event={openForm.event} {...props} />
+      <SheetStep key="fix">
+        <EditEventSheet event={openForm.event} {...props} />
+      </SheetStep>
     ) : (
       <AddEventSheet
         menu={MENUS_BY_GAP_KIND[openForm.gap.kind]}
@@ -62,52 +50,22 @@ export function ReviewSheet({store}: {store: CodeLogStore}) {
       onPress={queue.undoDiscard}
     />
   );
-  if (current) {
-    return (
-      <ReviewStep
-        queue={queue}
-        entry={current}
-        undoButton={undoButton}
-        onFix={() => setOpenForm({event: current})}
-      />
-    );
-  }
-
-  const gaps = findChartGaps(queue.log);
   return (
-    <SheetLayout
-      title={text.title}
-      headerAction={undoButton}
-      footer={
-        <ActionButton
-          isLarge
-          label={messages.common.done}
-          onPress={() => closeSheet()}
+    <SheetStep key={current?.id}>
+      {current ? (
+        <ReviewStep
+          queue={queue}
+          entry={current}
+          undoButton={undoButton}
+          onFix={() => setOpenForm({event: current})}
         />
-      }>
-      {unreviewedCount === 0 ? (
-        <Notice tone="success" icon={CircleCheck} title={text.allChecked} />
       ) : (
-        <Notice
-          tone="warning"
-          icon={CircleAlert}
-          title={formatCount(text.unchecked, unreviewedCount)}
+        <ReviewSummary
+          log={queue.log}
+          undoButton={undoButton}
+          onAddGap={gap => setOpenForm({gap})}
         />
       )}
-      {gaps.length > 0 && (
-        <SheetSection title={text.gapsTitle}>
-          {gaps.map(gap => (
-            <ListRow
-              key={gap.kind}
-              icon={EVENT_APPEARANCES[MENUS_BY_GAP_KIND[gap.kind].type].icon}
-              tone="info"
-              title={text.gaps[gap.kind].action}
-              detail={text.gaps[gap.kind].detail}
-              onPress={() => setOpenForm({gap})}
-            />
-          ))}
-        </SheetSection>
-      )}
-    </SheetLayout>
+    </SheetStep>
   );
 }

@@ -1,5 +1,4 @@
-import {useRef, useState} from 'react';
-import {useServices} from '@hooks/useServices';
+import {useState} from 'react';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {getEntriesToReview} from '@modules/codes/helpers/eventPredicates';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
@@ -7,21 +6,16 @@ import type {LogEvent} from '@modules/codes/types';
 
 export type ReviewQueue = ReturnType<typeof useReviewQueue>;
 
-/** The second tap of a double tap would decide the next entry unseen. */
-const DOUBLE_TAP_MS = 300;
-
 /**
  * Flagged events, then voice notes. The queue is fixed when the review opens, so
  * an entry that arrives during an active code never slides under a finger.
  */
 export function useReviewQueue(store: CodeLogStore) {
-  const {clock} = useServices();
   const log = useSubjectValue(store.log$);
   const unreviewed = getEntriesToReview(log.events);
   const [queuedIds] = useState(() => new Set(unreviewed.map(({id}) => id)));
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const [discardedIds, setDiscardedIds] = useState<string[]>([]);
-  const decidedAtMs = useRef(-Infinity);
 
   const pending = unreviewed.filter(
     ({id}) => queuedIds.has(id) && !skippedIds.includes(id),
@@ -29,36 +23,31 @@ export function useReviewQueue(store: CodeLogStore) {
   const notes = pending.filter(({type}) => type === 'note');
   const current = pending.find(({type}) => type !== 'note') ?? notes[0];
 
-  function applyDecision(decide: () => void) {
-    const nowMs = clock.getNowMs();
-    if (Math.abs(nowMs - decidedAtMs.current) >= DOUBLE_TAP_MS) {
-      decidedAtMs.current = nowMs;
-      setDiscardedIds([]);
-      decide();
-    }
-  }
-
   return {
     log,
     current,
     notes,
     position: queuedIds.size - pending.length + 1,
     totalCount: queuedIds.size,
-    unreviewedCount: unreviewed.length,
     canUndo: discardedIds.length > 0,
 
-    acceptEntry: ({id, type}: LogEvent) =>
-      applyDecision(() =>
-        type === 'note' ? store.keepNote(id) : store.confirmEvent(id),
-      ),
-    skipEntry: ({id}: LogEvent) =>
-      applyDecision(() => setSkippedIds([...skippedIds, id])),
-    discardEntries: (entries: readonly LogEvent[]) =>
-      applyDecision(() => {
-        const ids = entries.map(({id}) => id);
-        ids.forEach(store.voidEvent);
-        setDiscardedIds(ids);
-      }),
+    acceptEntry({id, type}: LogEvent) {
+      if (type === 'note') {
+        store.keepNote(id);
+      } else {
+        store.confirmEvent(id);
+      }
+      setDiscardedIds([]);
+    },
+    skipEntry({id}: LogEvent) {
+      setSkippedIds([...skippedIds, id]);
+      setDiscardedIds([]);
+    },
+    discardEntries(entries: readonly LogEvent[]) {
+      const ids = entries.map(({id}) => id);
+      ids.forEach(store.voidEvent);
+      setDiscardedIds(ids);
+    },
     undoDiscard() {
       discardedIds.forEach(store.restoreEvent);
       setDiscardedIds([]);

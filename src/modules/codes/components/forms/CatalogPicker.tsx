@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Glyph} from '@components/Glyph';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {EventAppearance} from '../EventIcon';
 
 function EntryIcon({icon, tone, isFilled}: EventAppearance) {
@@ -25,6 +26,7 @@ export function CatalogPicker<Entry extends {label: string}>({
   getAppearance,
   onPick,
 }: Props<Entry>) {
+  const widthClassName = useIsLargeText() ? 'basis-full' : 'basis-2/5';
   return (
     <View className="gap-2">
       {title !== undefined && (
@@ -37,7 +39,7 @@ export function CatalogPicker<Entry extends {label: string}>({
           <Touchable
             key={entry.label}
             onPress={() => onPick(entry)}
-            className="min-h-14 grow basis-2/5 flex-row items-center gap-2 rounded-button bg-raised px-3 py-1">
+            className={`min-h-14 grow flex-row items-center gap-2 rounded-button bg-raised px-3 py-1 ${widthClassName}`}>
             {getAppearance && <EntryIcon {...getAppearance(entry)} />}
             <Typography
               variant="titleMedium"

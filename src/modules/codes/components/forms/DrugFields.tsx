@@ -105,7 +105,7 @@ export function DrugFields({
   }
   return (
     <>
-      <DoseSecondLook form={form} />
+      {!isCorrection && <DoseSecondLook form={form} />}
       {salts.length > 1 && (
         <ChoiceGroup
           label={text.salt}

@@ -37,7 +37,10 @@ export const RHYTHM_GROUPS = [
 
 type Props = {
   form: EventForm;
-  /** Adds "Change drug" and the shock type. */
+  /**
+   * Adds "Change drug" and the shock type. Such a form scrolls, so the caller
+   * renders `DoseSecondLook` in its footer, where it cannot be out of view.
+   */
   isCorrection?: boolean;
 };
 
