@@ -1,8 +1,5 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import {View} from 'react-native';
-import {ActionButton} from '@components/ActionButton';
 import {ScrollContent} from '@components/ScrollContent';
-import {messages} from '@locales/messages';
 import {CrrtBags} from '@modules/bags/components/CrrtBags';
 import type {Bed} from '@modules/beds/types';
 import {BreakdownPanel} from '@modules/crrt/components/BreakdownPanel';
@@ -23,14 +20,6 @@ export function CrrtTab({bed}: {bed: Bed}) {
       </View>
       <ScrollContent>
         <GoalPanel editor={editor} />
-        {editor.isDirty && editor.plan.window && (
-          <ActionButton
-            variant="secondary"
-            icon={Undo}
-            label={messages.crrt.discardChanges}
-            onPress={editor.discardForm}
-          />
-        )}
         <IoPanel editor={editor} />
         <VolumesPanel editor={editor} />
         <CrrtBags bed={bed} />

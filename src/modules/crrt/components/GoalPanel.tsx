@@ -5,7 +5,7 @@ import {Panel} from '@components/Panel';
 import {formatDueTime} from '@helpers/formatDueTime';
 import {formatQuantity} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
-import {formatGoal, formatSignedMl} from '../helpers/formatCrrt';
+import {formatSignedMl} from '../helpers/formatCrrt';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import type {CrrtWindow} from '../types';
 import {FieldGrid} from './FieldGrid';
@@ -65,7 +65,7 @@ type LockedProps = {editor: PlanEditor; window: CrrtWindow};
 
 function LockedGoalPanel({editor, window}: LockedProps) {
   const tiles = [
-    {label: text.goal, value: formatGoal(window.goalNetMl)},
+    {label: text.goal, value: formatSignedMl(window.goalNetMl)},
     {label: text.balance, value: formatSignedMl(window.balanceToDateMl)},
     {
       label: text.windowEnd,

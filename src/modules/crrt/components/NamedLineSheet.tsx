@@ -1,11 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {ActionButton} from '@components/ActionButton';
 import {ChoiceField} from '@components/form/ChoiceField';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {formatNumberInput} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
 import {namedLineFormSchema, type IoLineValues} from '../helpers/formSchemas';
@@ -19,23 +17,20 @@ const DIRECTION_CHOICES = (['in', 'out'] as const).map(value => ({
 
 /** Adds an intake or output that has its own name, such as a second chest tube. */
 export function NamedLineSheet({onAdd}: {onAdd: (line: IoLineValues) => void}) {
-  const {closeSheet} = useSheet();
-  const {control, formState, handleSubmit} = useForm({
+  const form = useForm({
     resolver: zodResolver(namedLineFormSchema),
     defaultValues: {name: '', rateMlH: '', direction: null},
   });
 
-  const addLine = handleSubmit(({rateMlH, ...line}) => {
-    onAdd({...line, category: 'other', rateMlH: formatNumberInput(rateMlH)});
-    closeSheet();
-  });
+  const {control} = form;
 
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={text.addLine}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <ActionButton isLarge label={messages.common.add} onPress={addLine} />
+      submitLabel={messages.common.add}
+      onSubmit={({rateMlH, ...line}) =>
+        onAdd({...line, category: 'other', rateMlH: formatNumberInput(rateMlH)})
       }>
       <ChoiceField
         control={control}
@@ -56,6 +51,6 @@ export function NamedLineSheet({onAdd}: {onAdd: (line: IoLineValues) => void}) {
         label={text.rateField}
         unit="mL/h"
       />
-    </SheetLayout>
+    </FormSheet>
   );
 }

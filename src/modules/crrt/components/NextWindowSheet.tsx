@@ -1,10 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {FormProvider, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {Divider} from 'react-native-paper';
-import {ActionButton} from '@components/ActionButton';
 import {NumberField} from '@components/form/NumberField';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {formatMessage} from '@helpers/formatMessage';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
@@ -23,7 +21,6 @@ type Props = {bed: Bed; plan: ActivePlan; onSave: (plan: ActivePlan) => void};
 
 export function NextWindowSheet({bed, plan, onSave}: Props) {
   const {clock} = useServices();
-  const {closeSheet} = useSheet();
   const form = useForm({
     resolver: zodResolver(nextWindowFormSchema),
     defaultValues: {
@@ -36,44 +33,38 @@ export function NextWindowSheet({bed, plan, onSave}: Props) {
     },
   });
 
-  const startWindow = form.handleSubmit(nextWindow => {
-    onSave(applyNextWindow(plan, nextWindow, clock.getNowMs()));
-    closeSheet();
-  });
-
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={text.title}
       subtitle={formatMessage(text.subtitle, {bed: bed.label})}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <ActionButton isLarge label={text.start} onPress={startWindow} />
+      submitLabel={text.start}
+      onSubmit={nextWindow =>
+        onSave(applyNextWindow(plan, nextWindow, clock.getNowMs()))
       }>
-      <FormProvider {...form}>
-        <GoalFields />
-        <FieldGrid>
-          <NumberField
-            control={form.control}
-            name="windowHours"
-            label={fields.hoursLeft}
-            unit="h"
-          />
-          <NumberField
-            control={form.control}
-            name="downtimeMin"
-            label={fields.downtime}
-            unit="min"
-          />
-        </FieldGrid>
-        <Divider />
-        <BalanceFields label={text.balanceField} />
-        <Caption>{text.balanceHint}</Caption>
-        <IncludedVolumesField
-          plan={plan}
-          label={text.volumes}
-          nowMs={clock.getNowMs()}
+      <GoalFields />
+      <FieldGrid>
+        <NumberField
+          control={form.control}
+          name="windowHours"
+          label={fields.hoursLeft}
+          unit="h"
         />
-      </FormProvider>
-    </SheetLayout>
+        <NumberField
+          control={form.control}
+          name="downtimeMin"
+          label={fields.downtime}
+          unit="min"
+        />
+      </FieldGrid>
+      <Divider />
+      <BalanceFields label={text.balanceField} />
+      <Caption>{text.balanceHint}</Caption>
+      <IncludedVolumesField
+        plan={plan}
+        label={text.volumes}
+        nowMs={clock.getNowMs()}
+      />
+    </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import {resolveNextClockTime} from '@helpers/resolveNextClockTime';
 import {createTimestamp} from '@helpers/timestamp';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
+import {formatHours} from '../helpers/formatCrrt';
 import {hoursLeftSchema} from '../helpers/formSchemas';
 import {getHoursUntil, getWindowEndMs} from '../helpers/planForm';
 import type {PlanEditor} from '../hooks/usePlanEditor';
@@ -47,6 +48,7 @@ export function WindowEndRow({editor}: {editor: PlanEditor}) {
             ? text.windowEndHint
             : formatMessage(text.windowEndDetail, {
                 day: formatDay(createTimestamp(endMs), editor.nowMs),
+                hours: formatHours(hoursLeft),
                 time: formatClockTime(createTimestamp(startMs)),
               })}
         </Typography>

@@ -17,7 +17,7 @@ function getPullPerKg(pullMlH: number, weightKg: number): number {
   return Number(pullMlKgH.toFixed(2)) || pullMlKgH;
 }
 
-/** `2,300 mL to remove over 20 h · 1.44 mL/kg/h` */
+/** `2,300 mL over 20 h · 1.44 mL/kg/h` */
 export function summarizePull(
   {removalMl, runningHours, pullMlH}: PullCalculation,
   weightKg: number | null,
@@ -25,16 +25,16 @@ export function summarizePull(
   if (removalMl <= 0) {
     return text.nothingToRemove;
   }
-  const removal = formatMessage(text.removal, {
+  const values = {
     volume: formatMl(removalMl),
     hours: formatHours(runningHours),
-  });
+  };
   return weightKg === null
-    ? removal
-    : `${removal} · ${formatNumber(
-        getPullPerKg(pullMlH, weightKg),
-        2,
-      )} mL/kg/h`;
+    ? formatMessage(text.removal, values)
+    : formatMessage(text.removalPerKg, {
+        ...values,
+        perKg: formatNumber(getPullPerKg(pullMlH, weightKg), 2),
+      });
 }
 
 export function findPullWarning(

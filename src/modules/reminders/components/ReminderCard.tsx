@@ -52,13 +52,12 @@ export function ReminderCard({reminder, actions, onEdit}: Props) {
           accessibilityHint={text.edit}
           onPress={() => onEdit(reminder)}
           className="min-h-12 flex-1 gap-1 pb-2 pt-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Typography
-              variant="titleMedium"
-              color={done ? 'muted' : 'foreground'}
-              className="shrink">
-              {title}
-            </Typography>
+          <Typography
+            variant="titleMedium"
+            color={done ? 'muted' : 'foreground'}>
+            {title}
+          </Typography>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {!done && (
               <Badge
                 tone={isOverdue ? 'danger' : 'muted'}
@@ -70,10 +69,10 @@ export function ReminderCard({reminder, actions, onEdit}: Props) {
                 )}
               />
             )}
+            <Typography variant="bodyMedium" color="muted" className="shrink">
+              {describeSchedule(reminder, nowMs).join(' · ')}
+            </Typography>
           </View>
-          <Typography variant="bodyMedium" color="muted">
-            {describeSchedule(reminder, nowMs).join(' · ')}
-          </Typography>
         </Touchable>
       </View>
       {isOverdue && (

@@ -2,13 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {ActionButton} from '@components/ActionButton';
 import {ChoiceGroup} from '@components/ChoiceGroup';
 import {ChoiceField} from '@components/form/ChoiceField';
 import {DueTimeField} from '@components/form/DueTimeField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
-import {SheetLayout} from '@components/sheet/SheetLayout';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {formatMessage} from '@helpers/formatMessage';
 import {formatMinutes} from '@helpers/formatMinutes';
@@ -58,26 +57,18 @@ export function ReminderSheet({bed, reminder}: Props) {
       : getDelayedDate(nowMs, DEFAULT_DELAY_MIN),
     repeatIntervalMin: reminder?.repeatIntervalMin ?? null,
   });
-  const {control, formState, handleSubmit, setValue} = useForm({
+  const form = useForm({
     resolver: zodResolver(createReminderFormSchema(clock, reminder)),
     defaultValues,
   });
+  const {control, setValue} = form;
   const dueAtMs = useWatch({control, name: 'dueAt'}).getTime();
 
-  const saveReminder = handleSubmit(content => {
-    if (reminder) {
-      store.editReminder(reminder, content);
-    } else {
-      store.addReminder(bed.id, content);
-    }
-    closeSheet();
-  });
-
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={reminder ? text.edit : text.add}
       subtitle={`${bed.label} · ${formatCountdown(dueAtMs, nowMs)}`}
-      hasUnsavedChanges={formState.isDirty}
       headerAction={
         reminder && (
           <GlyphButton
@@ -88,12 +79,10 @@ export function ReminderSheet({bed, reminder}: Props) {
           />
         )
       }
-      footer={
-        <ActionButton
-          isLarge
-          label={messages.common.save}
-          onPress={saveReminder}
-        />
+      onSubmit={content =>
+        reminder
+          ? store.editReminder(reminder, content)
+          : store.addReminder(bed.id, content)
       }>
       <TextField
         control={control}
@@ -125,6 +114,6 @@ export function ReminderSheet({bed, reminder}: Props) {
         label={text.repeatField}
         choices={REPEAT_CHOICES}
       />
-    </SheetLayout>
+    </FormSheet>
   );
 }

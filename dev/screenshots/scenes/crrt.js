@@ -1,0 +1,76 @@
+const MINUTE_MS = 60_000;
+
+module.exports = async phone => {
+  const {captureState, tapControl, typeText, page} = phone;
+  const scrollToText = text =>
+    page
+      .getByText(text, {exact: true})
+      .last()
+      .evaluate(element => element.scrollIntoView({block: 'start'}));
+
+  async function openCrrt() {
+    await phone.openTab('Critical Care');
+    await phone.openTab('CRRT');
+  }
+
+  async function dismissBanners() {
+    while (await phone.getControl('Dismiss').isVisible()) {
+      await tapControl('Dismiss');
+    }
+  }
+
+  await phone.skipOnboarding();
+  await openCrrt();
+  await captureState('empty');
+  await typeText('Goal net balance', '1,000');
+  await captureState('error');
+  await typeText('Goal net balance', '1000');
+  await typeText('Balance to date', '0');
+  await typeText('Hours remaining', '20');
+  await typeText('Urine', '150');
+  await captureState('below-goal');
+
+  await phone.loadSampleData();
+  await openCrrt();
+  await dismissBanners();
+  await captureState('plan');
+  await scrollToText('In and out');
+  await captureState('in-and-out');
+  await scrollToText('Scheduled');
+  await captureState('scheduled');
+  await scrollToText('How it adds up');
+  await captureState('breakdown');
+
+  await typeText('Hours remaining', '4');
+  await captureState('above-limit');
+  await typeText('Downtime', '240');
+  await captureState('insufficient-time');
+  await tapControl('Discard changes');
+
+  await tapControl('Add intake or output');
+  await tapControl('Add');
+  await captureState('line-sheet');
+  await tapControl('Close');
+  await tapControl('Add volume');
+  await typeText('Volume', '500');
+  await typeText('Name (optional)', 'Albumin 5% before the paracentesis');
+  await captureState('volume-sheet');
+  await tapControl('Save');
+
+  await phone.advanceClock(50 * MINUTE_MS);
+  await scrollToText('Window ends');
+  await captureState('stale-alert');
+  await dismissBanners();
+  await scrollToText('Goal net balance');
+  await captureState('stale');
+  await tapControl('Update balance');
+  await captureState('balance-sheet');
+  await tapControl('Close');
+
+  await phone.advanceClock(20 * 60 * MINUTE_MS);
+  await scrollToText('Goal net balance');
+  await dismissBanners();
+  await captureState('ended');
+  await tapControl('Start next window');
+  await captureState('next-window-sheet');
+};
