@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
 import {Glyph, type IconComponent} from './Glyph';
@@ -5,7 +6,7 @@ import {Typography} from './Typography';
 
 type Props = {label: string; tone: Tone; icon?: IconComponent};
 
-export function Badge({label, tone, icon}: Props) {
+export const Badge = memo(function BadgeView({label, tone, icon}: Props) {
   return (
     <View
       className={`shrink flex-row items-center gap-1 rounded-card px-3 py-1 ${TINT_CLASS_NAMES[tone]}`}>
@@ -19,4 +20,4 @@ export function Badge({label, tone, icon}: Props) {
       </Typography>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import {memo, type ComponentType} from 'react';
 import {useColors} from '@hooks/useColors';
 import type {ColorName} from '@styles/tokens';
 
@@ -14,7 +14,7 @@ type Props = {
 };
 
 /** A decorative icon. The control or text beside it carries the label. */
-export function Glyph({
+export const Glyph = memo(function GlyphView({
   icon: Icon,
   color = 'foreground',
   size = 20,
@@ -28,4 +28,4 @@ export function Glyph({
       fill={isFilled ? colorValue : 'none'}
     />
   );
-}
+});

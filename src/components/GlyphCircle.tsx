@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
 import {Glyph, type IconComponent} from './Glyph';
@@ -9,7 +10,12 @@ type Props = {
   isFilled?: boolean;
 };
 
-export function GlyphCircle({icon, tone, diameter = 36, isFilled}: Props) {
+export const GlyphCircle = memo(function GlyphCircleView({
+  icon,
+  tone,
+  diameter = 36,
+  isFilled,
+}: Props) {
   return (
     <View
       className={`items-center justify-center rounded-full ${TINT_CLASS_NAMES[tone]}`}
@@ -17,4 +23,4 @@ export function GlyphCircle({icon, tone, diameter = 36, isFilled}: Props) {
       <Glyph icon={icon} color={tone} size={diameter / 2} isFilled={isFilled} />
     </View>
   );
-}
+});

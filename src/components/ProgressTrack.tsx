@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useColors} from '@hooks/useColors';
 import type {ColorName} from '@styles/tokens';
@@ -9,7 +10,10 @@ type Props = {
 };
 
 /** Decorative: the same value always appears as text beside it. */
-export function ProgressTrack({fraction, color}: Props) {
+export const ProgressTrack = memo(function ProgressTrackView({
+  fraction,
+  color,
+}: Props) {
   const backgroundColor = useColors()[color];
   const percent = 100 * Math.min(1, Math.max(0, fraction));
   return (
@@ -20,4 +24,4 @@ export function ProgressTrack({fraction, color}: Props) {
       />
     </View>
   );
-}
+});

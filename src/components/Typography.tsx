@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, memo, useContext, useMemo} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useColors} from '@hooks/useColors';
 import {TYPE_SCALE, type ColorName} from '@styles/tokens';
@@ -15,26 +15,33 @@ type Props = TextProps & {
   isTabular?: boolean;
 };
 
-export function Typography({
+export const Typography = memo(function TypographyView({
   variant = 'bodyLarge',
   color = 'foreground',
   isTabular = false,
   style,
   ...textProps
 }: Props) {
-  const colors = useColors();
+  const colorValue = useColors()[color];
+  // nativewind resolves the classes again, in a second render, for each new `style`.
+  const textStyle = useMemo(
+    () => [
+      TYPE_SCALE[variant],
+      {color: colorValue},
+      isTabular && styles.tabular,
+      style,
+    ],
+    [colorValue, isTabular, style, variant],
+  );
   return (
     <Text
+      // nativewind's wrapper doubles the cost of a Text, and does nothing without a class.
+      cssInterop={textProps.className === undefined ? false : undefined}
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
-      style={[
-        TYPE_SCALE[variant],
-        {color: colors[color]},
-        isTabular && styles.tabular,
-        style,
-      ]}
+      style={textStyle}
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({tabular: {fontVariant: ['tabular-nums']}});

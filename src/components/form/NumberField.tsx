@@ -1,4 +1,4 @@
-import type {ComponentProps} from 'react';
+import {useMemo, type ComponentProps} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import MaskInput from 'react-native-mask-input';
 import {Typography} from '../Typography';
@@ -29,18 +29,21 @@ export function NumberField<Values extends FieldValues, Output>({
   unit,
   ...fieldProps
 }: Props<Values, Output>) {
+  const suffix = useMemo(
+    () =>
+      unit !== undefined && (
+        <Typography variant="bodyMedium" color="muted">
+          {unit}
+        </Typography>
+      ),
+    [unit],
+  );
   return (
     <TextField
       inputMode="decimal"
       selectTextOnFocus
       render={renderMaskedInput}
-      suffix={
-        unit !== undefined && (
-          <Typography variant="bodyMedium" color="muted">
-            {unit}
-          </Typography>
-        )
-      }
+      suffix={suffix}
       {...fieldProps}
     />
   );
