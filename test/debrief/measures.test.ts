@@ -32,7 +32,7 @@ describe('values calculated independently', () => {
     expect(getDebrief(code).metrics.compressionFraction.value).toBe(561 / 600);
     expect(getResults(code)).toEqual([
       '1:31 (Within 2 min)',
-      '4:36 (After shock 2. No target for initial VF or VT)',
+      '4:36 (After shock 2. No target in VF or VT)',
       '93% (80% or more)',
       '0:16 (10 s or more)',
       '4:00 (All 3 to 5 min apart)',

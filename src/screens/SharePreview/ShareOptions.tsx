@@ -1,43 +1,36 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {ScrollView} from 'react-native';
-import {Notice} from '@components/Notice';
 import {Panel} from '@components/Panel';
+import {useSheet} from '@components/sheet/useSheet';
 import {ToggleRow} from '@components/ToggleRow';
 import {formatCount} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
+import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {CodeLog} from '@modules/codes/types';
 import {countUnreviewedVoiceNotes} from '@modules/debrief/helpers/export/createSummary';
+import {ReviewNotice} from '../CodeLog/review/ReviewNotice';
+import {ReviewSheet} from '../CodeLog/review/ReviewSheet';
 
 const text = messages.debrief.share;
 
 type Props = {
+  store: CodeLogStore;
   log: CodeLog;
   includesVoiceNotes: boolean;
   onChangeVoiceNotes: (includesVoiceNotes: boolean) => void;
-  onReview: () => void;
 };
 
-/** Scrolls at large text sizes, so that the preview keeps most of the screen. */
 export function ShareOptions({
+  store,
   log,
   includesVoiceNotes,
   onChangeVoiceNotes,
-  onReview,
 }: Props) {
-  const {reviewCount} = log.state;
+  const {openSheet} = useSheet();
   const noteCount = countUnreviewedVoiceNotes(log);
-  if (reviewCount === 0) {
-    return null;
-  }
   return (
-    <ScrollView
-      className="max-h-[35%] shrink-0 grow-0"
-      contentContainerClassName="gap-2">
-      <Notice
-        tone="warning"
-        icon={CircleAlert}
-        title={formatCount(text.entriesToCheck, reviewCount)}
-        onPress={onReview}
+    <>
+      <ReviewNotice
+        log={log}
+        onPress={() => openSheet(<ReviewSheet store={store} />)}
       />
       {noteCount > 0 && (
         <Panel className="px-4">
@@ -49,6 +42,6 @@ export function ShareOptions({
           />
         </Panel>
       )}
-    </ScrollView>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import {Notice} from '@components/Notice';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {ScreenHeader} from '@components/ScreenHeader';
+import {MaxFontScaleContext} from '@components/Typography';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
@@ -20,6 +21,10 @@ import type {StackScreenProps} from '../routes';
 import {ShareOptions} from './ShareOptions';
 
 const text = messages.debrief.share;
+const {unavailable} = messages.codeLog;
+
+/** Only the preview scrolls, so the controls around it must leave it room. */
+const MAX_CONTROL_TEXT_SCALE = 1.3;
 
 const TABS = EXPORT_FORMATS.map(value => ({
   value,
@@ -44,28 +49,32 @@ function ShareContent({store, onBack}: ContentProps) {
       />
       <View className="flex-1 gap-2 px-4">
         <PillTabs tabs={TABS} value={format} onChange={setFormat} />
-        <ShareOptions
-          log={log}
-          includesVoiceNotes={includesVoiceNotes}
-          onChangeVoiceNotes={setIncludesVoiceNotes}
-          onReview={onBack}
-        />
+        <MaxFontScaleContext value={MAX_CONTROL_TEXT_SCALE}>
+          <ShareOptions
+            log={log}
+            includesVoiceNotes={includesVoiceNotes}
+            onChangeVoiceNotes={setIncludesVoiceNotes}
+            store={store}
+          />
+        </MaxFontScaleContext>
         <ExportPreview
           log={log}
           format={format}
           includesVoiceNotes={includesVoiceNotes}
         />
         {status === 'failed' && (
-          <Notice
-            tone="danger"
-            icon={CircleAlert}
-            title={messages.common.shareFailed}
-          />
+          <MaxFontScaleContext value={MAX_CONTROL_TEXT_SCALE}>
+            <Notice
+              tone="danger"
+              icon={CircleAlert}
+              title={messages.common.shareFailed}
+            />
+          </MaxFontScaleContext>
         )}
         <ActionButton
           isLarge
           icon={Share}
-          label={isSharing ? text.preparing : text.formats[format].action}
+          label={isSharing ? text.sharing : text.formats[format].action}
           disabled={isSharing}
           onPress={() => shareAs(format)}
         />
@@ -87,7 +96,12 @@ export function SharePreviewScreen({
       ) : (
         <>
           <ScreenHeader title={text.title} onBack={goBack} />
-          <EmptyState icon={FileX} tone="muted" {...text.unavailable} />
+          <EmptyState
+            icon={FileX}
+            tone="muted"
+            title={unavailable.title}
+            detail={unavailable.detail}
+          />
         </>
       )}
     </ScreenFrame>

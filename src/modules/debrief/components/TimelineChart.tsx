@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {useColors} from '@hooks/useColors';
 import {FONTS} from '@styles/tokens';
@@ -9,11 +9,15 @@ import type {Timeline} from '../types';
 
 /** Used until the first layout. */
 const INITIAL_WIDTH = 296;
+/** SVG text ignores the system text size, so the whole drawing grows, as far as the plot allows. */
+const MAX_SCALE = 1.4;
 
 export function TimelineChart({timeline}: {timeline: Timeline}) {
   const colors = useColors();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const {height, shapes, labels} = layOutTimeline(timeline, width);
+  const {fontScale} = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_SCALE);
+  const {height, shapes, labels} = layOutTimeline(timeline, width / scale);
 
   return (
     <View
@@ -21,7 +25,10 @@ export function TimelineChart({timeline}: {timeline: Timeline}) {
       role="img"
       aria-label={describeTimeline(timeline)}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Svg width={width} height={height}>
+      <Svg
+        width={width}
+        height={height * scale}
+        viewBox={`0 0 ${width / scale} ${height}`}>
         {shapes.map(({path, color, isOutlined}, index) => (
           <Path
             key={index}

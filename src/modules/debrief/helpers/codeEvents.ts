@@ -10,6 +10,8 @@ import {
 } from '@modules/codes/helpers/eventPredicates';
 import type {Code, CodeLog, EventOfType, LogEvent} from '@modules/codes/types';
 
+const ADVANCED_AIRWAY_IDS = ['intubation', 'supraglottic', 'surgicalAirway'];
+
 export function getLiveEvents({events}: CodeLog): LogEvent[] {
   return events.filter(event => !isVoided(event));
 }
@@ -29,6 +31,12 @@ export function isEpinephrineBolus(event: LogEvent): boolean {
     event.type === 'drug' &&
     event.catalogId === EPINEPHRINE_ID &&
     !event.isInfusion
+  );
+}
+
+export function isAdvancedAirway(event: LogEvent): boolean {
+  return (
+    event.type === 'airway' && ADVANCED_AIRWAY_IDS.includes(event.catalogId)
   );
 }
 

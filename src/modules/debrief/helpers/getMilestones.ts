@@ -9,24 +9,17 @@ import {
   isDefibrillation,
   isUnconfirmedOrder,
 } from '@modules/codes/helpers/eventPredicates';
-import type {CodeLog, LogEvent} from '@modules/codes/types';
+import type {CodeLog} from '@modules/codes/types';
 import {
   findInitialRhythm,
   getLiveEvents,
+  isAdvancedAirway,
   isEpinephrineBolus,
 } from './codeEvents';
 
 const {milestones} = messages.debrief;
 
-const ADVANCED_AIRWAY_IDS = ['intubation', 'supraglottic', 'surgicalAirway'];
-
 export type Milestone = {title: string; time: Timestamp; offsetMs: number};
-
-function isAdvancedAirway(event: LogEvent): boolean {
-  return (
-    event.type === 'airway' && ADVANCED_AIRWAY_IDS.includes(event.catalogId)
-  );
-}
 
 /** The start, the first of each key intervention, every ROSC and re-arrest, and the end. */
 export function getMilestones(log: CodeLog): Milestone[] {

@@ -14,12 +14,12 @@ const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r\n]/;
 export const CSV_COLUMNS = [
   'date',
   'time',
-  'elapsedSeconds',
-  'type',
   'event',
+  'marks',
   'amountGiven',
   'unit',
-  'marks',
+  'type',
+  'elapsedSeconds',
   'source',
   'remarks',
 ] as const;

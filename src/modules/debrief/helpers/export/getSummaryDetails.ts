@@ -23,7 +23,7 @@ export function getSummaryDetails(log: CodeLog, nowMs: number): SummaryField[] {
     [text.started, formatDateTime(startedAt)],
     [text.ended, endedAt && formatDateTime(endedAt)],
     [text.duration, formatDuration(getDurationMs(log.code, nowMs))],
-    [text.outcome, outcome ? getOutcomeLabel(outcome) : text.stillRunning],
+    [text.outcome, outcome ? getOutcomeLabel(outcome) : text.inProgress],
     [
       text.timeOfDeath,
       details.timeOfDeath && formatDateTime(details.timeOfDeath),
