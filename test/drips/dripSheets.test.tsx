@@ -80,6 +80,16 @@ test('renaming a bag keeps its unrounded rate', async () => {
   expectText('0.0438 mcg/kg/min');
 });
 
+test('a bag stays editable after the clock is set back', async () => {
+  const {clock} = await openCriticalCare({bags: [NOREPINEPHRINE]});
+  clock.setTime(clock.getNowMs() - HOUR_MS);
+  await tapControl(/4 mg in 250 mL/);
+  await tapControl('Edit');
+  await typeText('Drug in bag', '8');
+  await tapControl('Save');
+  expectText('8 mg in 250 mL · 32 mcg/mL');
+});
+
 test('an edited preset fills the calculator and sets its range', async () => {
   await openCriticalCare();
   await tapControl(/^Calculator/);

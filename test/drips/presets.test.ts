@@ -1,6 +1,7 @@
 import {calculateDripRate} from '@modules/drips/helpers/calculateDripRate';
 import {
   findPresetByName,
+  findPresetForBag,
   findRangeWarning,
 } from '@modules/drips/helpers/presets';
 import {createTestStores} from '../bags/bagFactories';
@@ -27,6 +28,12 @@ test.each([
   [0, 'mcg/kg/min', null],
 ])('the warning for norepinephrine %s %s is %s', (dose, doseUnit, warning) => {
   expect(findWarning(norepinephrine, dose, doseUnit)).toBe(warning);
+});
+
+test('a bag named after a preset takes its range', () => {
+  expect(findPresetForBag(builtInPresets, 'norepinephrine, distal')).toBe(
+    norepinephrine,
+  );
 });
 
 test('edits and removals of presets survive a relaunch', () => {

@@ -1,9 +1,24 @@
 const MINUTE_MS = 60_000;
 
+/** Drags the card in view `distance` points sideways, from its rate. */
+async function swipeCard({page}, distance) {
+  const {y} = await page.getByText('mL/h', {exact: true}).first().boundingBox();
+  const startX = distance < 0 ? 250 : 50;
+  await page.mouse.move(startX, y);
+  await page.mouse.down();
+  await page.mouse.move(startX + distance, y, {steps: 8});
+  await page.mouse.up();
+}
+
 module.exports = async phone => {
   await phone.loadSampleData();
   await phone.openTab('Critical Care');
   await phone.captureState('bags');
+  await swipeCard(phone, -220);
+  await phone.waitForText('Bag 2 of 3');
+  await phone.captureState('swiped');
+  await swipeCard(phone, 220);
+  await phone.waitForText('Bag 1 of 3');
 
   await phone.tapControl('Titrate, Norepinephrine');
   await phone.typeText('New dose', '1.2');

@@ -22,7 +22,7 @@ export function BedButton({bed}: {bed: Bed}) {
         bed: describeBed(bed),
       })}
       onPress={() => openSheet(<BedListSheet />)}
-      className="min-h-12 max-w-[42%] flex-row items-center gap-1 rounded-sheet bg-surface py-1 pl-4 pr-3">
+      className="min-h-12 max-w-[38%] flex-row items-center gap-1 rounded-sheet bg-surface py-1 pl-4 pr-2">
       <View className="shrink">
         <Typography
           variant="labelLarge"

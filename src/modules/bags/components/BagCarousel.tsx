@@ -69,7 +69,6 @@ export function BagCarousel({
         renderWindowSize={3}
         animation={{type: 'timing', duration: durationMs}}
         style={{width, height}}
-        contentContainerStyle={{width}}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={index => onSwipe(bags[index]?.id)}
         renderItem={({item: bag}) => (

@@ -30,7 +30,7 @@ export function CrrtBagSheet({bed, bag}: {bed: Bed; bag?: Bag}) {
   const {clock} = useServices();
   const bagStore = useBagStore();
   const form = useForm({
-    resolver: zodResolver(createCrrtBagSchema(() => clock.getNowMs())),
+    resolver: zodResolver(createCrrtBagSchema(() => clock.getNowMs(), bag)),
     defaultValues: getCrrtBagValues(clock.getNowMs(), bag),
   });
   const {control} = form;

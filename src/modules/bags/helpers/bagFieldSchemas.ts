@@ -46,12 +46,21 @@ export function createRateSchema(kind: BagKind) {
   });
 }
 
+type HungAtBounds = {
+  earliest?: Timestamp;
+  /** The time being edited, which stays valid after the clock is set back. */
+  stored?: Timestamp;
+};
+
 /** Converts a picked Date to a Timestamp from `earliest` to now. A bound's own minute clamps to it. */
 export function createHungAtSchema(
   getNowMs: () => number,
-  earliest?: Timestamp,
+  {earliest, stored}: HungAtBounds,
 ) {
   return z.date().transform((date, context) => {
+    if (date.getTime() === stored?.epochMs) {
+      return stored;
+    }
     const nowMs = getNowMs();
     const earliestMs = Math.min(earliest?.epochMs ?? 0, nowMs);
     const pickedMinute = startOfMinute(date);

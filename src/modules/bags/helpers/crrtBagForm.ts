@@ -13,14 +13,14 @@ export const CRRT_BAG_ROLES = ['dialysate', 'replacement', 'effluent'] as const;
 
 const DEFAULT_VOLUME_ML = 5000;
 
-export function createCrrtBagSchema(getNowMs: () => number) {
+export function createCrrtBagSchema(getNowMs: () => number, bag?: Bag) {
   return z
     .object({
       role: z.enum(CRRT_BAG_ROLES),
       name: bagNameSchema,
       volume: bagVolumeSchema,
       rate: createRateSchema('crrt'),
-      hungAt: createHungAtSchema(getNowMs),
+      hungAt: createHungAtSchema(getNowMs, {stored: bag?.hungAt}),
     })
     .transform(
       ({role, name, volume, rate, hungAt}): BagDetails => ({

@@ -1,8 +1,11 @@
 import {formatMessage} from '@helpers/formatMessage';
 import {formatNumber, formatQuantity} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
-import type {Concentration, Dose, DoseUnit} from '../types';
+import type {AmountUnit, Concentration, Dose, DoseUnit} from '../types';
 import {DOSE_UNIT_PARTS, getAmountPerMl} from './doseUnits';
+
+/** Labels read `1,600 mcg/mL` for dopamine, but `10 mg/mL` for propofol. */
+const MG_LABEL_THRESHOLD_MG_ML = 5;
 
 /** The precision of an infusion pump: 0.01 mL/h below 10 mL/h, then 0.1 mL/h. */
 export function getRateFractionDigits(rateMlH: number): number {
@@ -48,12 +51,11 @@ export function formatVolume(volumeMl: number): string {
   return formatQuantity(volumeMl, 'mL', volumeMl < 10 ? 1 : 0);
 }
 
-/** `16 mcg/mL`, in the amount unit of `doseUnit`. */
+/** `16 mcg/mL` */
 export function formatAmountPerMl(
   concentration: Concentration,
-  doseUnit: DoseUnit,
+  amountUnit: AmountUnit,
 ): string {
-  const {amountUnit} = DOSE_UNIT_PARTS[doseUnit];
   const amountPerMl = getAmountPerMl(concentration, amountUnit);
   return formatQuantity(
     amountPerMl,
@@ -67,9 +69,16 @@ export function formatConcentration(
   concentration: Concentration,
   doseUnit: DoseUnit,
 ): string {
+  const {amountUnit} = DOSE_UNIT_PARTS[doseUnit];
+  const isLabelledInMg =
+    amountUnit === 'mcg' &&
+    getAmountPerMl(concentration, 'mg') >= MG_LABEL_THRESHOLD_MG_ML;
   return formatMessage(messages.bags.concentration, {
     amount: formatQuantity(concentration.amount, concentration.amountUnit),
     volume: formatQuantity(concentration.volumeMl, 'mL'),
-    amountPerMl: formatAmountPerMl(concentration, doseUnit),
+    amountPerMl: formatAmountPerMl(
+      concentration,
+      isLabelledInMg ? 'mg' : amountUnit,
+    ),
   });
 }

@@ -15,7 +15,7 @@ export function createNextBagSchema(bag: Bag, getNowMs: () => number) {
     .object({
       amount: concentration ? drugAmountSchema : z.string().transform(() => 0),
       volume: bagVolumeSchema,
-      hungAt: createHungAtSchema(getNowMs, bag.checkpoint.at),
+      hungAt: createHungAtSchema(getNowMs, {earliest: bag.checkpoint.at}),
     })
     .transform(({amount, volume: volumeMl, hungAt}, context): NextBag => {
       const nextBag = {

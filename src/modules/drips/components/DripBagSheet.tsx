@@ -2,6 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {TextField} from '@components/form/TextField';
 import {FormSheet} from '@components/sheet/FormSheet';
+import {useShowToast} from '@components/ToastProvider';
+import {formatMessage} from '@helpers/formatMessage';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
 import {HungAtField} from '@modules/bags/components/HungAtField';
@@ -28,6 +30,7 @@ export function DripBagSheet({bed, initialValues, bag}: Props) {
   const {clock} = useServices();
   const bagStore = useBagStore();
   const bedStore = useBedStore();
+  const showToast = useShowToast();
   const form = useForm({
     resolver: zodResolver(createDripBagSchema(() => clock.getNowMs(), bag)),
     defaultValues: {
@@ -47,6 +50,12 @@ export function DripBagSheet({bed, initialValues, bag}: Props) {
       bagStore.editBag(bag.id, details);
     } else {
       bagStore.addBag({...details, bedId: bed.id, kind: 'drip'});
+      showToast({
+        message: formatMessage(messages.drips.bagAdded, {
+          name: details.name,
+          bed: bed.label,
+        }),
+      });
     }
   }
 

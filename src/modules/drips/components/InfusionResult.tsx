@@ -11,7 +11,7 @@ import {
   formatRateValue,
 } from '@modules/bags/helpers/formatInfusion';
 import {describeWorking} from '../helpers/describeWorking';
-import {findPresetByName, findRangeWarning} from '../helpers/presets';
+import {findPresetForBag, findRangeWarning} from '../helpers/presets';
 import {useDripPresets} from '../hooks/useDripPresets';
 import type {EntryMode} from '../types';
 
@@ -25,7 +25,7 @@ type Props = {
 
 /** The calculated rate or dose, its working, and a warning outside the usual range. */
 export function InfusionResult({drugName, entryMode, rateMlH, basis}: Props) {
-  const preset = findPresetByName(useDripPresets(), drugName);
+  const preset = findPresetForBag(useDripPresets(), drugName);
   const warning = preset && findRangeWarning(preset, rateMlH, basis);
   const [value, unit] =
     entryMode === 'dose'

@@ -13,8 +13,8 @@ export function describeWorking(
   rateMlH: number,
   basis: DoseBasis,
 ): string {
-  const {isPerKg, isPerMinute} = DOSE_UNIT_PARTS[basis.doseUnit];
-  const amountPerMl = formatAmountPerMl(basis, basis.doseUnit);
+  const {amountUnit, isPerKg, isPerMinute} = DOSE_UNIT_PARTS[basis.doseUnit];
+  const amountPerMl = formatAmountPerMl(basis, amountUnit);
   const factors = [
     ...(isPerKg && basis.weightKg
       ? [formatQuantity(basis.weightKg, 'kg')]

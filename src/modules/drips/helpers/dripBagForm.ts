@@ -9,7 +9,7 @@ import {infusionValuesSchema, parseField, parseInfusion} from './infusionForm';
 
 /** The form that adds a drip bag, or that edits `bag`. */
 export function createDripBagSchema(getNowMs: () => number, bag?: Bag) {
-  const hungAtSchema = createHungAtSchema(getNowMs);
+  const hungAtSchema = createHungAtSchema(getNowMs, {stored: bag?.hungAt});
   return infusionValuesSchema
     .extend({hungAt: z.date()})
     .transform((values, context) => {

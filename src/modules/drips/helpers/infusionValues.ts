@@ -1,4 +1,5 @@
 import {formatNumberInput} from '@helpers/formatNumber';
+import {isUnchangedSinceHung} from '@modules/bags/helpers/bagTransitions';
 import {getRateFractionDigits} from '@modules/bags/helpers/formatInfusion';
 import type {Bag} from '@modules/bags/types';
 import type {Bed} from '@modules/beds/types';
@@ -40,11 +41,13 @@ export function applyPreset(
 
 export function getBagValues(bag: Bag, bed: Bed): InfusionValues {
   const blankValues = getBlankValues(bed);
+  // Where the rate is not editable, a paused bag previews the dose that it resumes at.
+  const rateMlH = isUnchangedSinceHung(bag) ? bag.rateMlH : bag.resumeRateMlH;
   return {
     ...blankValues,
     name: bag.name,
     entryMode: 'rate',
-    rate: formatNumberInput(bag.rateMlH, getRateFractionDigits(bag.rateMlH)),
+    rate: formatNumberInput(rateMlH, getRateFractionDigits(rateMlH)),
     doseUnit: bag.doseUnit ?? blankValues.doseUnit,
     amount: formatNumberInput(bag.concentration?.amount ?? null),
     amountUnit: bag.concentration?.amountUnit ?? blankValues.amountUnit,

@@ -20,6 +20,16 @@ export function findPresetByName(
   return presets.find(({drug}) => normalizeName(drug) === normalizeName(name));
 }
 
+/** The preset with the longest name that `bagName` starts with, as in `Heparin, left arm`. */
+export function findPresetForBag(
+  presets: readonly DripPreset[],
+  bagName: string,
+): DripPreset | undefined {
+  return presets
+    .filter(({drug}) => normalizeName(bagName).startsWith(normalizeName(drug)))
+    .sort((first, second) => second.drug.length - first.drug.length)[0];
+}
+
 export function searchPresets(
   presets: readonly DripPreset[],
   query: string,

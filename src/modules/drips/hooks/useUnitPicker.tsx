@@ -31,13 +31,13 @@ export function useUnitPicker<Unit extends string>({
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="-my-3 -mr-1 min-h-12 min-w-12 flex-row items-center justify-end">
-        <Typography variant="labelLarge" color="brand" className="shrink">
+        <Typography variant="labelMedium" color="brand" className="shrink">
           {unit}
         </Typography>
         <Glyph
           icon={isExpanded ? ChevronUp : ChevronDown}
           color="brand"
-          size={16}
+          size={14}
         />
       </Touchable>
     ),
