@@ -81,6 +81,17 @@ test('the card in view stays when a pause changes the order', async () => {
   expect(getTitratableNames()).toEqual(['Titrate, Saline']);
 });
 
+test('a card that is not in view ignores a press', async () => {
+  await openCriticalCare({bags: [NOREPINEPHRINE, {name: 'Saline'}]});
+  const button = screen.getByLabelText('Pause, Norepinephrine', {
+    includeHiddenElements: true,
+  });
+  await runAction(() => fireEvent.press(button));
+  expect(
+    screen.queryByText('Paused', {includeHiddenElements: true}),
+  ).toBeNull();
+});
+
 test('the list jumps to a bag, and the next visit starts at the most urgent', async () => {
   await openCriticalCare({bags: [NOREPINEPHRINE, {name: 'Saline'}]});
   await tapControl('Bag 1 of 2');

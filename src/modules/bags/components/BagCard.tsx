@@ -16,18 +16,30 @@ import {BagVolume} from './BagVolume';
 import {CorrectVolumeSheet} from './CorrectVolumeSheet';
 import {NextBagSheet} from './NextBagSheet';
 
+/** Keeps a long drug name, which cannot wrap, inside the card. */
+const MAX_NAME_SCALE = 1.5;
+
 /** The actions whose sheets differ between drips and CRRT bags. */
 export type BagActions = {
   onEdit: (bag: Bag) => void;
   onChangeRate: (bag: Bag) => void;
 };
 
-type Props = BagActions & {bag: Bag; bed: Bed};
+type Props = BagActions & {bag: Bag; bed: Bed; isPressable: boolean};
 
-export function BagCard({bag, bed, onEdit, onChangeRate}: Props) {
+export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
   const {openSheet} = useSheet();
   const {changeRate} = useBagChange(bag);
   const isPaused = bag.rateMlH === 0;
+
+  /** Ignores a press that ends a swipe, or that lands on a neighbouring card. */
+  function guardPress(onPress: () => void) {
+    return () => {
+      if (isPressable) {
+        onPress();
+      }
+    };
+  }
 
   function togglePause() {
     if (bag.resumeRateMlH === 0) {
@@ -56,12 +68,15 @@ export function BagCard({bag, bed, onEdit, onChangeRate}: Props) {
     <View className="px-4 pb-4 pt-3">
       <Touchable
         accessibilityHint={messages.bags.detailsHint}
-        onPress={() =>
-          openSheet(<BagDetailsSheet bag={bag} bed={bed} onEdit={onEdit} />)
-        }
+        onPress={guardPress(() =>
+          openSheet(<BagDetailsSheet bag={bag} bed={bed} onEdit={onEdit} />),
+        )}
         className="min-h-12 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Typography variant="titleLarge" className="shrink">
+          <Typography
+            variant="titleLarge"
+            maxFontSizeMultiplier={MAX_NAME_SCALE}
+            className="shrink">
             {bag.name}
           </Typography>
           <BagBadge bag={bag} />
@@ -76,14 +91,16 @@ export function BagCard({bag, bed, onEdit, onChangeRate}: Props) {
       <BagRate bag={bag} weightKg={bed.weightKg} />
       <BagVolume
         bag={bag}
-        onPress={() => openSheet(<CorrectVolumeSheet bag={bag} bed={bed} />)}
+        onPress={guardPress(() =>
+          openSheet(<CorrectVolumeSheet bag={bag} bed={bed} />),
+        )}
       />
       <View className="flex-row flex-wrap gap-2">
         {buttons.map(({label, onPress}, index) => (
           <Touchable
             key={index}
             aria-label={`${label}, ${bag.name}`}
-            onPress={onPress}
+            onPress={guardPress(onPress)}
             className="min-h-12 min-w-20 grow items-center justify-center rounded-button bg-raised px-2">
             <Typography variant="labelLarge">{label}</Typography>
           </Touchable>

@@ -71,7 +71,9 @@ export function BagSection({bed, kind, onAdd, ...actions}: Props) {
         bags={bags}
         activeIndex={activeIndex}
         onSwipe={setActiveId}
-        renderCard={bag => <BagCard bag={bag} bed={bed} {...actions} />}
+        renderCard={(bag, isPressable) => (
+          <BagCard bag={bag} isPressable={isPressable} bed={bed} {...actions} />
+        )}
       />
     </View>
   );

@@ -26,7 +26,7 @@ export function BagVolume({bag, onPress}: {bag: Bag; onPress: () => void}) {
     <Touchable
       accessibilityHint={messages.bags.correctVolume}
       onPress={onPress}
-      className="min-h-12 justify-center gap-2">
+      className="min-h-12 justify-center gap-2 py-1">
       <ProgressTrack
         fraction={convertContainedMl(bag, remainingMl) / bag.volumeMl}
         color={getBagTone(getBagStatus(bag, nowMs))}

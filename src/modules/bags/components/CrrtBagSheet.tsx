@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
 import {ChoiceGroup} from '@components/ChoiceGroup';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {FormSheet} from '@components/sheet/FormSheet';
@@ -63,13 +63,12 @@ export function CrrtBagSheet({bed, bag}: {bed: Bed; bag?: Bag}) {
         />
       )}
       <TextField control={control} name="name" label={fields.name} />
-      <View className="flex-row gap-2">
+      <FieldRow>
         <NumberField
           control={control}
           name="volume"
           label={fields.volume}
           unit="mL"
-          className="flex-1"
         />
         {(!bag || isUnchangedSinceHung(bag)) && (
           <NumberField
@@ -77,10 +76,9 @@ export function CrrtBagSheet({bed, bag}: {bed: Bed; bag?: Bag}) {
             name="rate"
             label={messages.bags.rate}
             unit="mL/h"
-            className="flex-1"
           />
         )}
-      </View>
+      </FieldRow>
       <HungAtField bag={bag} />
     </FormSheet>
   );

@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
 import {DateTimeField} from '@components/form/DateTimeField';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {Notice} from '@components/Notice';
 import {FormSheet} from '@components/sheet/FormSheet';
@@ -43,14 +43,13 @@ export function NextBagSheet({bag, bed}: {bag: Bag; bed: Bed}) {
       subtitle={`${bag.name} · ${bed.label}`}
       submitLabel={next.submit}
       onSubmit={hangNextBag}>
-      <View className="flex-row gap-2">
+      <FieldRow>
         {bag.concentration && (
           <NumberField
             control={control}
             name="amount"
             label={fields.amount}
             unit={bag.concentration.amountUnit}
-            className="flex-1"
           />
         )}
         <NumberField
@@ -58,9 +57,8 @@ export function NextBagSheet({bag, bed}: {bag: Bag; bed: Bed}) {
           name="volume"
           label={fields.volume}
           unit="mL"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       {nextBag && (
         <RatePreview bag={bag} nextBag={applyNextBag(bag, nextBag)} bed={bed} />
       )}

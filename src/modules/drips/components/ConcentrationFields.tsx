@@ -1,5 +1,5 @@
 import {useController, useFormContext} from 'react-hook-form';
-import {View} from 'react-native';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {messages} from '@locales/messages';
 import {AMOUNT_UNITS} from '@modules/bags/types';
@@ -21,23 +21,21 @@ export function ConcentrationFields({placeholder}: {placeholder?: string}) {
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <FieldRow widthRatios={[3, 2]}>
         <NumberField
           control={control}
           name="amount"
           label={messages.bags.fields.amount}
           placeholder={placeholder}
           suffix={unitPicker.button}
-          className="flex-[3]"
         />
         <NumberField
           control={control}
           name="volume"
           label={messages.bags.fields.volume}
           unit="mL"
-          className="flex-[2]"
         />
-      </View>
+      </FieldRow>
       {unitPicker.choices}
     </>
   );

@@ -1,5 +1,6 @@
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {messages} from '@locales/messages';
 import {DOSE_UNIT_PARTS} from '@modules/bags/helpers/doseUnits';
@@ -42,7 +43,7 @@ export function InfusionFields({
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
+      <FieldRow widthRatios={[3, 2]}>
         {!isRateFixed && (
           <NumberField
             key={entryMode}
@@ -50,7 +51,6 @@ export function InfusionFields({
             name={entryMode}
             label={fields[entryMode]}
             autoFocus={autoFocus}
-            className="flex-[3]"
             {...(isByDose ? {suffix: unitPicker.button} : {unit: 'mL/h'})}
           />
         )}
@@ -60,10 +60,9 @@ export function InfusionFields({
             name="weight"
             label={messages.beds.weight}
             unit="kg"
-            className="flex-[2]"
           />
         )}
-      </View>
+      </FieldRow>
       {isByDose && unitPicker.choices}
       <ConcentrationFields
         placeholder={isPlainFluid ? fields.noDrug : undefined}

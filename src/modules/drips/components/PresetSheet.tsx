@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
@@ -83,7 +83,7 @@ export function PresetSheet({preset}: {preset?: DripPreset}) {
       />
       <ConcentrationFields />
       <DoseUnitRow unit={doseUnit} onChange={selectDoseUnit} />
-      <View className="flex-row gap-2">
+      <FieldRow>
         {(['min', 'max'] as const).map(name => (
           <NumberField
             key={name}
@@ -91,10 +91,9 @@ export function PresetSheet({preset}: {preset?: DripPreset}) {
             name={name}
             label={fields[name]}
             placeholder={fields.noLimit}
-            className="flex-1"
           />
         ))}
-      </View>
+      </FieldRow>
     </FormSheet>
   );
 }
