@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {
   advanceClock,
+  getControl,
   speakPhrase,
   tapControl,
   typeText,
@@ -90,4 +91,13 @@ test('a note is deleted from storage after a confirmation', async () => {
   await tapControl('Delete note');
   expect(getRowTexts()).toHaveLength(1);
   expect(readRecords()).not.toContain('pale');
+});
+
+test('a note with unsaved text cannot be deleted until it is blank', async () => {
+  await openVoiceNote();
+  await typeText('Note', 'patient looks pale and mottled');
+  expect(getControl('Delete note')).toBeDisabled();
+
+  await typeText('Note', '');
+  expect(getControl('Delete note')).toBeEnabled();
 });

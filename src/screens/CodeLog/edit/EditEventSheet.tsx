@@ -124,7 +124,10 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
           <DoseSecondLook form={form} />
           <ButtonRow>
             {event.type === 'note' ? (
-              <DeleteNoteButton onDelete={() => store.deleteNote(event.id)} />
+              <DeleteNoteButton
+                hasUnsavedText={form.isDirty && form.values.text.trim() !== ''}
+                onDelete={() => store.deleteNote(event.id)}
+              />
             ) : (
               <ActionButton
                 variant="dangerText"
