@@ -5,11 +5,10 @@ import type {CodeLog, LogEvent} from '@modules/codes/types';
 import {
   findInitialRhythm,
   getLiveEvents,
+  isAdvancedAirway,
 } from '@modules/debrief/helpers/codeEvents';
 
 export const AIRWAY_CONFIRMATION_ID = 'tubeConfirmation';
-
-const ADVANCED_AIRWAY_IDS = ['intubation', 'supraglottic', 'surgicalAirway'];
 
 /** Something that a code sheet requires and the log lacks. */
 export type ChartGap = {
@@ -18,19 +17,18 @@ export type ChartGap = {
   earliestAt: Timestamp;
 };
 
+function isAirwayConfirmation(event: LogEvent): boolean {
+  return event.type === 'airway' && event.catalogId === AIRWAY_CONFIRMATION_ID;
+}
+
 function findUnconfirmedAirway(events: readonly LogEvent[]): LogEvent | null {
   const last = findLast(
     events,
     event =>
       !isUnconfirmedOrder(event) &&
-      event.type === 'airway' &&
-      [...ADVANCED_AIRWAY_IDS, AIRWAY_CONFIRMATION_ID].includes(
-        event.catalogId,
-      ),
+      (isAdvancedAirway(event) || isAirwayConfirmation(event)),
   );
-  return last?.type === 'airway' && last.catalogId !== AIRWAY_CONFIRMATION_ID
-    ? last
-    : null;
+  return last && isAdvancedAirway(last) ? last : null;
 }
 
 /** An active code has no gaps: its recorder can still log them as they happen. */
