@@ -8,6 +8,7 @@ export type FakeClock = ReturnType<typeof createFakeClock>;
 export function createFakeClock(startMs: number) {
   const timers = new Set<Timer>();
   let nowMs = startMs;
+  let monotonicOriginMs = startMs;
 
   function findNextTimer(untilMs: number): Timer | undefined {
     let next: Timer | undefined;
@@ -21,6 +22,7 @@ export function createFakeClock(startMs: number) {
 
   const clock: Clock = {
     getNowMs: () => nowMs,
+    getMonotonicMs: () => nowMs - monotonicOriginMs,
     startTimer(delayMs, callback) {
       const timer = {dueAtMs: nowMs + Math.max(0, delayMs), callback};
       timers.add(timer);
@@ -49,6 +51,7 @@ export function createFakeClock(startMs: number) {
     /** Changes the reading as a user would: timers keep their remaining delay. */
     setTime(epochMs: number) {
       timers.forEach(timer => (timer.dueAtMs += epochMs - nowMs));
+      monotonicOriginMs += epochMs - nowMs;
       nowMs = epochMs;
     },
 

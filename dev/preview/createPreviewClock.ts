@@ -20,6 +20,7 @@ export function createPreviewClock() {
 
   return {
     getNowMs: clock.getNowMs,
+    getMonotonicMs: clock.getMonotonicMs,
     startTimer: clock.startTimer,
     advance(durationMs: number) {
       addOffset(durationMs);

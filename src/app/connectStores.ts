@@ -5,6 +5,7 @@ import {connectWatch} from '@modules/watch/observables/connectWatch';
 import type {Services} from '@services/Services';
 import {combineAlerts} from './alerts/combineAlerts';
 import {connectNotifications} from './alerts/connectNotifications';
+import {convertAlertTimes} from './clock/convertTimes';
 import {connectCodeFeedback} from './connectCodeFeedback';
 import type {Stores} from './createStores';
 
@@ -13,8 +14,15 @@ export function connectStores(
   services: Services,
   stores: Stores,
 ): Subscription {
-  const {alertAnnouncer, bagStore, codeStore, crrtStore, reminderStore} =
-    stores;
+  const {
+    alertAnnouncer,
+    bagStore,
+    codeStore,
+    crrtStore,
+    reminderStore,
+    steadyClock,
+  } = stores;
+  const dependencies = {...services, ...stores, clock: steadyClock};
   const alerts$ = combineAlerts(codeStore.alerts$, [
     bagStore.alerts$,
     crrtStore.alerts$,
@@ -23,11 +31,17 @@ export function connectStores(
 
   const subscription = new Subscription();
   subscription.add(alertAnnouncer.connectAlerts(alerts$));
-  subscription.add(connectNotifications(services, alerts$));
+  subscription.add(
+    connectNotifications(services, convertAlertTimes(alerts$, steadyClock)),
+  );
   subscription.add(connectCodeFeedback(services, codeStore));
   subscription.add(stores.metronome.connect());
-  subscription.add(connectVoiceGaps({...services, ...stores}));
-  subscription.add(connectVoice({...services, ...stores}));
-  subscription.add(connectWatch({...services, ...stores}));
+  subscription.add(connectVoiceGaps(dependencies));
+  subscription.add(connectVoice(dependencies));
+  subscription.add(connectWatch(dependencies));
+  // Last, so that whatever the end of a code flushes is still on that code's time.
+  subscription.add(
+    steadyClock.connect(codeStore.activeCode$, services.appLifecycle),
+  );
   return subscription;
 }

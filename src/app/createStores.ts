@@ -10,13 +10,16 @@ import {createVoiceSession} from '@modules/voice/observables/createVoiceSession'
 import type {Services} from '@services/Services';
 import {createRepository} from '@storage/createRepository';
 import {createAlertAnnouncer} from './alerts/createAlertAnnouncer';
+import {convertSpeechTimes} from './clock/convertTimes';
+import {createSteadyClock} from './clock/createSteadyClock';
 
 export type Stores = ReturnType<typeof createStores>;
 
 /** Loads the stored state. Nothing listens or fires until `connectStores`. */
 export function createStores(services: Services) {
-  const {clock, createId, soundPlayer, storage} = services;
-  const repository = createRepository(storage, clock);
+  const {createId, soundPlayer, speechRecognizer, storage} = services;
+  const repository = createRepository(storage, services.clock);
+  const clock = createSteadyClock(services.clock, repository);
   const settingsStore = createSettingsStore(repository);
   const bedStore = createBedStore({repository, createId});
   const common = {repository, clock, createId, settingsStore};
@@ -24,16 +27,22 @@ export function createStores(services: Services) {
   const bagStore = createBagStore({...common, bedStore});
 
   return {
+    /** Replaces `services.clock` everywhere above the adapters. */
+    steadyClock: clock,
     repository,
     settingsStore,
     codeStore,
     metronome: createMetronome({soundPlayer, codeStore}),
-    voiceSession: createVoiceSession(services),
+    voiceSession: createVoiceSession({
+      ...services,
+      clock,
+      speechRecognizer: convertSpeechTimes(speechRecognizer, clock),
+    }),
     bedStore,
     bagStore,
     dripPresetStore: createDripPresetStore({repository, createId}),
     crrtStore: createCrrtStore({...common, bedStore, bagStore}),
     reminderStore: createReminderStore({...common, bedStore}),
-    alertAnnouncer: createAlertAnnouncer(services),
+    alertAnnouncer: createAlertAnnouncer({...services, clock}),
   };
 }

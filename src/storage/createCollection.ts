@@ -44,10 +44,11 @@ export function createCollection<Item extends {id: string}>(
 
     /** Inserts `item`, or replaces the item that has its id. */
     saveItem(item: Item) {
-      repository.writeRecord(itemPrefix + item.id, item);
+      // The index goes first, so that a kill leaves no record that it does not list.
       if (!ids.has(item.id)) {
         repository.writeRecord(indexKey, [...ids.add(item.id)]);
       }
+      repository.writeRecord(itemPrefix + item.id, item);
       items$.next(
         findItem(item.id)
           ? items$.value.map(other => (other.id === item.id ? item : other))

@@ -2,6 +2,7 @@ import {BehaviorSubject} from 'rxjs';
 import type {z} from 'zod';
 import type {Clock} from '@services/Clock';
 import type {KeyValueStorage} from '@services/KeyValueStorage';
+import {createGuardedStorage} from './createGuardedStorage';
 import {createWriteQueue} from './createWriteQueue';
 import {decodeRecord, encodeRecord, type UnreadableReason} from './recordCodec';
 
@@ -14,21 +15,20 @@ const REPLACEMENT_SUFFIX = '~';
 export type Repository = ReturnType<typeof createRepository>;
 
 /** Validated, versioned records over `storage`, with failed writes retried. */
-export function createRepository(storage: KeyValueStorage, clock: Clock) {
+export function createRepository(deviceStorage: KeyValueStorage, clock: Clock) {
+  const storage = createGuardedStorage(deviceStorage);
   const {unsavedKeys$, enqueueWrite, discardWrites} = createWriteQueue(clock);
   const unreadableRecords$ = new BehaviorSubject<
     ReadonlyMap<string, UnreadableReason>
   >(new Map());
   const replacementKeys = new Map<string, string>();
-  /** Text that has not reached `storage`, by key. Undefined is a pending removal. */
-  const unsavedTexts = new Map<string, string | undefined>();
+  /** The latest write that has not reached `storage`, by key. Undefined text is a removal. */
+  const unsavedWrites = new Map<string, {text: string | undefined}>();
 
   function findLatestText(key: string) {
-    if (unsavedKeys$.value.has(key)) {
-      return {
-        storageKey: replacementKeys.get(key) ?? key,
-        text: unsavedTexts.get(key),
-      };
+    const unsavedWrite = unsavedWrites.get(key);
+    if (unsavedWrite) {
+      return {storageKey: replacementKeys.get(key) ?? key, ...unsavedWrite};
     }
     let storageKey = key;
     while (storage.getString(storageKey + REPLACEMENT_SUFFIX) !== undefined) {
@@ -40,7 +40,8 @@ export function createRepository(storage: KeyValueStorage, clock: Clock) {
 
   function commitText(key: string, text: string | undefined) {
     const storageKey = replacementKeys.get(key) ?? key;
-    unsavedTexts.set(key, text);
+    const write = {text};
+    unsavedWrites.set(key, write);
     enqueueWrite({
       key,
       execute() {
@@ -49,8 +50,8 @@ export function createRepository(storage: KeyValueStorage, clock: Clock) {
         } else {
           storage.setString(storageKey, text);
         }
-        if (unsavedTexts.get(key) === text) {
-          unsavedTexts.delete(key);
+        if (unsavedWrites.get(key) === write) {
+          unsavedWrites.delete(key);
         }
       },
     });
@@ -61,6 +62,8 @@ export function createRepository(storage: KeyValueStorage, clock: Clock) {
     unsavedKeys$,
     /** Records that failed to load since launch, by key. */
     unreadableRecords$,
+    /** False once storage has failed to list its keys. Nothing is written after that. */
+    isStorageReadable$: storage.isReadable$,
 
     /** True if a record exists at `key`, whether or not it is readable. */
     hasRecord(key: string): boolean {
@@ -111,7 +114,7 @@ export function createRepository(storage: KeyValueStorage, clock: Clock) {
     clearRecords() {
       storage.clear();
       discardWrites();
-      unsavedTexts.clear();
+      unsavedWrites.clear();
       replacementKeys.clear();
       unreadableRecords$.next(new Map());
     },

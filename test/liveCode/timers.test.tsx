@@ -140,12 +140,12 @@ describe('elapsed clock', () => {
     expect(getControl('2 min ago')).toBeEnabled();
   });
 
-  test('no timer is negative after the device clock moves back', async () => {
+  test('the timers keep counting after the device clock moves back', async () => {
     const {clock} = await startCode();
     await longPressControl('Epi');
     await runAction(() => clock.setTime(clock.getNowMs() - 5 * MINUTE_MS));
     await advanceSeconds(1);
-    expect(getControl('00:00')).toBeOnTheScreen();
-    expect(screen.getByRole('timer')).toHaveTextContent(/^Last epi0:00/);
+    expect(getControl('00:01')).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveTextContent(/^Last epi0:01/);
   });
 });

@@ -1,6 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HasTopInsetContext} from '@components/ScreenFrame';
@@ -12,7 +14,7 @@ import type {AlertTarget} from '@services/AlertScheduler';
 import type {Stores} from '../createStores';
 import {Banner} from './Banner';
 
-const {storage} = messages.app;
+const {clockChanged, storage} = messages.app;
 
 type Props = {
   stores: Stores;
@@ -29,7 +31,7 @@ export function Banners({
   onOpenTarget,
   children,
 }: Props) {
-  const {alertAnnouncer, repository} = stores;
+  const {alertAnnouncer, repository, steadyClock} = stores;
   const insets = useSafeAreaInsets();
   const alert = useSubjectSelector(alertAnnouncer.bannerAlerts$, alerts =>
     alerts.find(({target}) => !isOnCodeScreen || target.screen !== 'liveCode'),
@@ -40,6 +42,9 @@ export function Banners({
   );
   const unreadableRecords = useSubjectValue(repository.unreadableRecords$);
   const [dismissedRecordCount, setDismissedRecordCount] = useState(0);
+  const isStorageReadable = useSubjectValue(repository.isStorageReadable$);
+  const clockOffsetMs = useSubjectValue(steadyClock.offsetMs$);
+  const [dismissedOffsetMs, setDismissedOffsetMs] = useState(0);
 
   function renderBanner(): ReactElement | null {
     if (alert) {
@@ -57,13 +62,12 @@ export function Banners({
         />
       );
     }
-    if (hasUnsavedRecords && !isOnCodeScreen) {
+    if ((hasUnsavedRecords || !isStorageReadable) && !isOnCodeScreen) {
       return (
         <Banner
           tone="danger"
           icon={TriangleAlert}
-          title={storage.unsavedTitle}
-          detail={storage.unsavedDetail}
+          {...(isStorageReadable ? storage.unsaved : storage.unavailable)}
         />
       );
     }
@@ -78,6 +82,16 @@ export function Banners({
           title={formatCount(storage.unreadableTitle, unreadableRecords.size)}
           detail={hasNewerRecord ? storage.newerDetail : storage.corruptDetail}
           onDismiss={() => setDismissedRecordCount(unreadableRecords.size)}
+        />
+      );
+    }
+    if (clockOffsetMs !== 0 && clockOffsetMs !== dismissedOffsetMs) {
+      return (
+        <Banner
+          tone="info"
+          icon={Clock}
+          {...clockChanged}
+          onDismiss={() => setDismissedOffsetMs(clockOffsetMs)}
         />
       );
     }
@@ -96,7 +110,9 @@ export function Banners({
             isInLayout ? '' : 'absolute inset-x-0 top-0'
           }`}
           style={{paddingTop: insets.top + 4}}>
-          <MaxFontScaleContext value={1.3}>{banner}</MaxFontScaleContext>
+          <ErrorBoundary fallback={null} resetKeys={[alert]}>
+            <MaxFontScaleContext value={1.3}>{banner}</MaxFontScaleContext>
+          </ErrorBoundary>
         </View>
       )}
       <HasTopInsetContext value={!isInLayout}>{children}</HasTopInsetContext>

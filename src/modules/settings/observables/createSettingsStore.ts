@@ -8,7 +8,11 @@ export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 export function createSettingsStore(repository: Repository) {
   const settings$ = new BehaviorSubject(
-    repository.readRecord(SETTINGS_KEY, settingsSchema) ?? DEFAULT_SETTINGS,
+    repository.readRecord(SETTINGS_KEY, settingsSchema) ?? {
+      ...DEFAULT_SETTINGS,
+      // An unreadable record must not put onboarding in front of an active code.
+      hasCompletedOnboarding: repository.hasRecord(SETTINGS_KEY),
+    },
   );
 
   return {
