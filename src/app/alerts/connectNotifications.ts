@@ -44,7 +44,8 @@ export function connectNotifications(
   const {alertScheduler} = services;
   /** Undefined marks a notification whose content is unknown. */
   const scheduledAlerts = new Map<string, Alert | undefined>();
-  let wasForeground = false;
+  /** Undefined before the first pass: a watch message can launch the app in the background. */
+  let wasForeground: boolean | undefined;
 
   async function cancelObsoleteNotifications(
     snapshot: AlertSnapshot,
@@ -66,7 +67,10 @@ export function connectNotifications(
   }
 
   async function reconcileNotifications(snapshot: AlertSnapshot) {
-    if (snapshot.isForeground && !wasForeground) {
+    if (
+      wasForeground === undefined ||
+      (snapshot.isForeground && !wasForeground)
+    ) {
       // The system may have dropped notifications, or granted exact alarms, in the meantime.
       const ids = [
         ...scheduledAlerts.keys(),

@@ -21,7 +21,10 @@ export function convertSpeechTimes(
   clock: SteadyClock,
 ): SpeechRecognizer {
   return {
-    ...recognizer,
+    start: (language, biasPhrases) => recognizer.start(language, biasPhrases),
+    stop: () => recognizer.stop(),
+    getModelStatus: language => recognizer.getModelStatus(language),
+    downloadModel: language => recognizer.downloadModel(language),
     events$: recognizer.events$.pipe(
       map(event =>
         event.type === 'final'
