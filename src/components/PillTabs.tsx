@@ -9,7 +9,7 @@ import {Typography} from './Typography';
 
 const INDICATOR_INSET = 4;
 /** The tabs share one row, so their labels cannot grow as far as other text. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.2;
 
 type Props<Value> = {
   tabs: readonly Choice<Value>[];
@@ -43,7 +43,7 @@ export function PillTabs<Value extends string>({
           role="tab"
           aria-selected={tab.value === value}
           onPress={() => onChange(tab.value)}
-          className="min-h-12 flex-1 items-center justify-center px-1">
+          className="min-h-12 flex-1 items-center justify-center">
           <Typography
             variant="titleMedium"
             numberOfLines={1}

@@ -3,13 +3,22 @@ import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
 /** Keeps a field's error visible below the caret. */
-const KEYBOARD_CLEARANCE = 56;
+const DEFAULT_KEYBOARD_CLEARANCE = 56;
+
+type Props = {
+  /** The height kept visible between the caret and the keyboard. */
+  keyboardClearance?: number;
+  children: ReactNode;
+};
 
 /** A screen's scrolling body, which keeps the focused field above the keyboard. */
-export function ScrollContent({children}: {children: ReactNode}) {
+export function ScrollContent({
+  keyboardClearance = DEFAULT_KEYBOARD_CLEARANCE,
+  children,
+}: Props) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}>

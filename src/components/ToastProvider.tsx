@@ -22,7 +22,9 @@ export function ToastProvider({children}: {children: ReactNode}) {
         <Snackbar
           key={toast.message}
           visible
-          action={toast.action}
+          action={
+            toast.action && {...toast.action, contentStyle: styles.action}
+          }
           onDismiss={() => setToast(null)}
           style={styles.snackbar}>
           {toast.message}
@@ -39,4 +41,5 @@ const styles = StyleSheet.create({
     marginHorizontal: 16,
     borderRadius: RADII.button,
   },
+  action: {minHeight: 48},
 });
