@@ -2,6 +2,7 @@ import type corrections from '@assets/voice/corrections.json';
 import type {Term} from '../lexicon/types';
 import {isEnergy} from '../matching/plausibility';
 import {
+  findNeighborIndex,
   findNext,
   findPrevious,
   hasDoseUnit,
@@ -123,11 +124,21 @@ function isDrugContext(span: Span): boolean {
 
 function isShockContext(span: Span): boolean {
   const {terms, first, last} = span;
-  const after = findNext(terms, last);
+  const afterIndex = findNeighborIndex(
+    terms,
+    last,
+    1,
+    t => isPlainFiller(t) || t.tags.administer,
+  );
+  const after = terms[afterIndex];
   const isAtEnergy =
     after?.quantity !== undefined &&
     isEnergy(after.quantity) &&
-    (after.quantity.unit === 'J' || (terms[last + 1]?.tags.at && first === 0));
+    (after.quantity.unit === 'J' ||
+      (terms[afterIndex - 1]?.tags.at &&
+        (first === 0 ||
+          terms[first - 1]?.ordinal ||
+          terms[first - 1]?.concept)));
   const isAfterClear = findPrevious(
     terms,
     first,

@@ -9,16 +9,13 @@ import type {Edit, Reading} from './types';
 const MAX_WORD_COUNT = 5;
 const MAX_SHORT_WORD_LENGTH = 4;
 
-/** An unknown word, a shorter drug name ("calcium glue Kuwait"), or a short function word. */
+/** An unknown word, a shorter drug name ("calcium glue Kuwait"), or a short word. */
 function canStartName(term: Term): boolean {
-  const {tags, start, end} = term;
-  const isFunctionWord =
-    tags.filler || tags.determiner || tags.subject || tags.copula;
-  return Boolean(
-    tags.unknown ||
-      isDrug(term) ||
-      (isFunctionWord && end - start <= MAX_SHORT_WORD_LENGTH),
-  );
+  const isShortWord =
+    term.end - term.start <= MAX_SHORT_WORD_LENGTH &&
+    !term.tags.no &&
+    canContinueName(term);
+  return term.tags.unknown === true || isDrug(term) || isShortWord;
 }
 
 /** Absorbing a word that blocks logging would turn a note into an event. */

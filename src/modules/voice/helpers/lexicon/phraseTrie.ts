@@ -54,10 +54,15 @@ export function matchLongestPhrase<Value>(
   trie: PhraseTrie<Value>,
   tokens: readonly Token[],
   startIndex: number,
+  maxTokenCount = Infinity,
 ): {value: Value; tokenCount: number} | undefined {
   let match;
   let node: PhraseTrie<Value> | undefined = trie;
-  for (let index = startIndex; node; index += 1) {
+  for (
+    let index = startIndex;
+    node && index - startIndex < maxTokenCount;
+    index += 1
+  ) {
     const token = tokens[index];
     node = token && node.children?.get(token.word);
     if (node?.value !== undefined) {

@@ -16,6 +16,8 @@ export type Tag =
   | VerbFamily
   | Mood
   | 'unknown'
+  /** An unknown word with a capital, so probably a person. */
+  | 'name'
   /** A number written in digits. */
   | 'numeral'
   /** The speaker corrected an earlier number or name to this one. */
@@ -65,7 +67,7 @@ export type Meaning = {
 };
 
 /** A lowercase word, number or punctuation mark. */
-export type Token = TextRange & {word: string};
+export type Token = TextRange & {word: string; isCapitalized: boolean};
 
 /** One or more tokens with one meaning. */
 export type Term = TextRange & Meaning;

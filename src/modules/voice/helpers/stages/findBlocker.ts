@@ -65,6 +65,21 @@ function isPastState(clause: Clause): boolean {
   return !isResult && !isPassive;
 }
 
+/** "Sarah gave epi" reports; "security gave Narcan" tells what others did. */
+function isByThirdParty({terms, head}: Clause): boolean {
+  return terms.some((term, index) => {
+    const subject = terms[index - 1]?.tags;
+    const isActivePast =
+      term.tags.active ||
+      (term.tags.completion &&
+        term.tags.administer &&
+        !term.tags.pointer &&
+        head &&
+        term.start < head.start);
+    return isActivePast && subject?.unknown && !subject.name;
+  });
+}
+
 /** The object of a preposition is talked about: "causes of PEA", "for the VF". */
 function isTopic({terms, head}: Clause): boolean {
   if (!head || head.concept?.mood) {
@@ -137,7 +152,7 @@ export function findBlocker(clause: Clause): Blocker | undefined {
   if (blocker) {
     return blocker;
   }
-  if (isTally(clause) || isPastState(clause)) {
+  if (isTally(clause) || isPastState(clause) || isByThirdParty(clause)) {
     return 'history';
   }
   if (isInfinitive(clause) || isHandover(clause)) {

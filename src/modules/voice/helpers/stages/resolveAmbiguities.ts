@@ -305,6 +305,7 @@ const resolveUnknownCompound: Rule = (term, index, terms) => {
   const isCompound = isDrug(term)
     ? concept.isGeneric && findNext(terms, index, t => t.tags.unknown)?.quantity
     : !isFinding(term) &&
+      !terms[index + 1]?.tags.name &&
       previous?.tags.determiner &&
       !previous.tags.article &&
       !previous.tags.repeat;

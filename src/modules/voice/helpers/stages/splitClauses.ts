@@ -4,6 +4,7 @@ import {
   findPrevious,
   isFinding,
   isModifier,
+  isPlainFiller,
   isSeparator,
   isVerb,
 } from '../termQueries';
@@ -97,7 +98,11 @@ function opensClause(terms: readonly Term[], term: Term, index: number) {
   if (!isOpener(terms, term, index)) {
     return false;
   }
-  const previous = findPrevious(terms, index);
+  const previous = findPrevious(
+    terms,
+    index,
+    t => isPlainFiller(t) && !t.tags.object,
+  );
   if (!previous || term.tags.question || term.tags.condition) {
     return !previous?.tags.question && !previous?.tags.embedding;
   }

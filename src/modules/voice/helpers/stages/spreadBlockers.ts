@@ -113,7 +113,12 @@ function coversPrevious(source: Clause, target: Clause): boolean {
   const isAdverbial =
     hasTag(source, 'subordinate') ||
     (!source.head && !target.head && source.link === 'none');
-  if (isAdverbial && hasTag(source, 'history')) {
+  const isEarlier =
+    hasTag(source, 'history') ||
+    (hasTag(source, 'earlier') &&
+      source.link === 'none' &&
+      isCompleted(target));
+  if (isAdverbial && isEarlier) {
     return !isImperative(target) && !isPresentReport(target);
   }
   const isListed =

@@ -3,6 +3,7 @@ import {matchLongestPhrase} from '../lexicon/phraseTrie';
 import type {Meaning, Term, Token} from '../lexicon/types';
 
 const UNKNOWN: Meaning = {tags: {unknown: true}};
+const NAME: Meaning = {tags: {unknown: true, name: true}};
 const NUMERAL_PATTERN = /^\.?\d/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 /** Recognizers write "one fifty" and "three sixty" as the times 1:50 and 3:60. */
@@ -23,24 +24,46 @@ function readNumeral(word: string): Meaning {
     : UNKNOWN;
 }
 
+function readUnlistedToken({word, isCapitalized}: Token): Meaning {
+  if (NUMERAL_PATTERN.test(word)) {
+    return readNumeral(word);
+  }
+  return isCapitalized ? NAME : UNKNOWN;
+}
+
+/** A phrase never takes the start of a quantity: "no one" in "no one hundred". */
+function matchPhrase(tokens: readonly Token[], index: number) {
+  const lexicon = getLexicon();
+  const match = matchLongestPhrase(lexicon, tokens, index);
+  if (!match || match.tokenCount === 1) {
+    return match;
+  }
+  const [last, next] = [match.tokenCount - 1, match.tokenCount].map(
+    offset => matchLongestPhrase(lexicon, tokens, index + offset, 1)?.value,
+  );
+  const splitsQuantity =
+    (last?.number ?? Infinity) < 10 &&
+    ((next?.number ?? 0) >= 20 || next?.unit || next?.tags.point);
+  return splitsQuantity
+    ? matchLongestPhrase(lexicon, tokens, index, match.tokenCount - 1)
+    : match;
+}
+
 /** Groups tokens into the longest phrases of the lexicon, left to right. */
 export function tagTerms(tokens: readonly Token[]): Term[] {
-  const lexicon = getLexicon();
   const terms: Term[] = [];
   let nextIndex = 0;
-  tokens.forEach(({word, start, end}, index) => {
+  tokens.forEach((token, index) => {
     if (index < nextIndex) {
       return;
     }
-    const match = matchLongestPhrase(lexicon, tokens, index);
+    const match = matchPhrase(tokens, index);
     nextIndex = index + (match?.tokenCount ?? 1);
-    const meaning =
-      match?.value ??
-      (NUMERAL_PATTERN.test(word) ? readNumeral(word) : UNKNOWN);
+    const meaning = match?.value ?? readUnlistedToken(token);
     terms.push({
       ...(meaning.tags.nonClinical ? UNKNOWN : meaning),
-      start,
-      end: tokens[nextIndex - 1]?.end ?? end,
+      start: token.start,
+      end: (tokens[nextIndex - 1] ?? token).end,
     });
   });
   return terms;

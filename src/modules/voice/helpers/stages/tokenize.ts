@@ -16,6 +16,7 @@ const TOKEN_PATTERN = new RegExp(
   'gi',
 );
 const SUFFIX_PATTERN = /(n't|'[a-z]+)$/;
+const CAPITAL_PATTERN = /^[A-Z]/;
 const INITIALS_PATTERN = /^[a-z]\./;
 
 const contractions = new Map(Object.entries(contractionData));
@@ -49,8 +50,9 @@ export function tokenize(text: string): Token[] {
   ) {
     const start = match.index;
     const end = start + match[0].length;
+    const isCapitalized = CAPITAL_PATTERN.test(match[0]);
     for (const word of normalizeWord(match[0])) {
-      tokens.push({word, start, end});
+      tokens.push({word, start, end, isCapitalized});
     }
   }
   return tokens;
