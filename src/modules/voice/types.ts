@@ -49,3 +49,5 @@ export type ParsedTranscript = {
   /** In spoken order. Empty if the text is a note. */
   commands: VoiceCommand[];
 };
+
+export type CommandOfKind<Kind> = Extract<VoiceCommand, {kind: Kind}>;

@@ -1,155 +1,19 @@
-import type {EventContent, MentionCues} from '@modules/codes/eventContent';
-import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
+import type {EventContent} from '@modules/codes/eventContent';
 import {createCompressionsContent} from '@modules/codes/helpers/createContent';
 import {
   getActiveMentions,
   isUnconfirmedOrder,
 } from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
-import {findDoseTarget} from '@modules/codes/helpers/spokenMentions';
-import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
-import type {LogEvent} from '@modules/codes/types';
+import {REFERENCE_WINDOW_MS} from '../helpers/followUps';
+import type {CommandOfKind, VoiceCommand} from '../types';
+import {applyDose, applyRecord, completeLastOrder} from './applyDoseCommands';
 import {
-  applyPendingAmount,
-  canTakeDose,
-  FOLLOW_UP_WINDOW_MS,
-  getRecentMentions,
-  hasAmountField,
-  REFERENCE_WINDOW_MS,
-  type PendingAmounts,
-} from '../helpers/followUps';
-import {isEnergy} from '../helpers/matching/plausibility';
-import type {SpokenDose, VoiceCommand} from '../types';
-
-export type Utterance = {
-  store: CodeLogStore;
-  rawTranscript: string;
-  spokenAtMs: number;
-  /** Updated in place, and passed on to the next utterance. */
-  pending: PendingAmounts;
-};
-
-type CommandOfKind<Kind> = Extract<VoiceCommand, {kind: Kind}>;
-
-function getOrigin({rawTranscript, spokenAtMs}: Utterance) {
-  return {source: 'voice', occurredAtMs: spokenAtMs, rawTranscript} as const;
-}
-
-function recordContent(
-  utterance: Utterance,
-  content: EventContent,
-  cues: MentionCues = {kind: 'completion'},
-): true {
-  utterance.store.recordEvent({...getOrigin(utterance), content, cues});
-  return true;
-}
-
-function findLastMention(
-  {store, spokenAtMs}: Utterance,
-  windowMs: number,
-  isEligible: (event: LogEvent) => boolean = () => true,
-) {
-  const {events} = store.log$.value;
-  return getRecentMentions(events, spokenAtMs, windowMs).find(({event}) =>
-    isEligible(event),
-  );
-}
-
-function replaceDose(
-  {store, spokenAtMs, rawTranscript}: Utterance,
-  dose: SpokenDose,
-  isCorrection: boolean,
-): boolean {
-  const spokenDose = {...dose, isCorrection, spokenAtMs, rawTranscript};
-  const {events} = store.log$.value;
-  const target = findDoseTarget(
-    getRecentMentions(events, spokenAtMs, FOLLOW_UP_WINDOW_MS),
-    spokenDose,
-  );
-  return (
-    target !== null &&
-    canTakeDose(target.content, dose, isCorrection) &&
-    store.replaceLastSpokenDose(spokenDose) !== null
-  );
-}
-
-function applyRecord(utterance: Utterance, command: CommandOfKind<'record'>) {
-  const {store, pending, spokenAtMs} = utterance;
-  const content = applyPendingAmount(command, pending, spokenAtMs);
-  if (hasAmountField(content)) {
-    pending.dose = undefined;
-  }
-  if (content.type === 'shock') {
-    pending.charge = undefined;
-  }
-  const last =
-    command.corrects &&
-    findLastMention(utterance, FOLLOW_UP_WINDOW_MS)?.mention;
-  const amount = getAmount(content);
-  if (last?.content.label === content.label && amount) {
-    // "No, three hundred of amio" corrects the dose; it is not a second one.
-    const isReplaced = replaceDose(utterance, amount, true);
-    if (isReplaced && command.cues.kind !== 'completion') {
-      return true;
-    }
-  } else if (
-    command.corrects === 'name' &&
-    last?.content.type === content.type
-  ) {
-    store.retractLastSpokenMention(spokenAtMs);
-  }
-  return recordContent(utterance, content, command.cues);
-}
-
-/** "It's in" and "one milligram is in" complete the order that was spoken last. */
-function completeLastOrder(utterance: Utterance, dose?: SpokenDose): boolean {
-  const event = findLastMention(utterance, REFERENCE_WINDOW_MS)?.event;
-  const mention = event && getActiveMentions(event).at(-1);
-  if (!mention || !isUnconfirmedOrder(event)) {
-    return false;
-  }
-  const {content, isSaltUnspecified} = mention;
-  if (dose && !canTakeDose(content, dose)) {
-    return false;
-  }
-  // Without a dose, the completion must not turn a read-back's dose into the charted one.
-  const completed = dose
-    ? applyAmount(content, dose.value, dose.unit)
-    : removeAmount(content);
-  const cues = {kind: 'completion', isSaltUnspecified} as const;
-  return completed !== null && recordContent(utterance, completed, cues);
-}
-
-function removeAmount(content: EventContent): EventContent {
-  if (content.type === 'drug' || content.type === 'fluid') {
-    return {...content, dose: null, unit: null};
-  }
-  return content.type === 'shock' ? {...content, energyJ: null} : content;
-}
-
-function applyDose(utterance: Utterance, command: CommandOfKind<'dose'>) {
-  const {dose, isCorrection, mentionKind} = command;
-  const {pending, spokenAtMs} = utterance;
-  const quantity = {value: dose.value, unit: dose.unit ?? undefined};
-  const last = findLastMention(utterance, FOLLOW_UP_WINDOW_MS, hasAmountField);
-  const isChargeLatest =
-    pending.charge !== undefined &&
-    spokenAtMs - pending.charge.spokenAtMs <= FOLLOW_UP_WINDOW_MS &&
-    pending.charge.spokenAtMs >= (last?.mention.occurredAt.epochMs ?? 0);
-  if (isCorrection && isChargeLatest && isEnergy(quantity)) {
-    pending.charge = {energyJ: dose.value, spokenAtMs};
-    return false;
-  }
-  const isReplaced = replaceDose(utterance, dose, isCorrection);
-  const isCompleted =
-    mentionKind === 'completion' && completeLastOrder(utterance, dose);
-  // A read-back of the last dose is not the dose of the next drug.
-  const isReadBack = last && getAmount(last.event)?.value === dose.value;
-  if (!isReplaced && !isCompleted && !isReadBack) {
-    pending.dose = {dose, spokenAtMs};
-  }
-  return isReplaced || isCompleted;
-}
+  findLastMention,
+  getOrigin,
+  recordContent,
+  type Utterance,
+} from './utterance';
 
 function cancelOrder(
   utterance: Utterance,

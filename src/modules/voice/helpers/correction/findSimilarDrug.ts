@@ -117,12 +117,12 @@ export function findSimilarDrug(phrase: string): SimilarDrug | undefined {
     candidate.sound.length < MIN_SOUND_LENGTH
       ? MAX_DIFFERENCES.misspelling
       : getMaxDifference(soundEditCount, words.length);
-  const hasRival = others.some(
+  const isAmbiguous = others.some(
     other =>
       other.candidate.drugId !== candidate.drugId &&
       other.cost < cost + MIN_COST_MARGIN,
   );
-  return editCount <= maxDifference * candidate.letters.length && !hasRival
+  return editCount <= maxDifference * candidate.letters.length && !isAmbiguous
     ? {name: candidate.name, cost}
     : undefined;
 }

@@ -1,7 +1,7 @@
+import {findWordBlocker} from '../classification/findBlocker';
 import type {Term} from '../lexicon/types';
-import {findWordBlocker} from '../stages/findBlocker';
 import {isDrug, isSeparator} from '../termQueries';
-import {CONTEXTS} from './contexts';
+import {isDrugContext} from './drugContexts';
 import {findSimilarDrug} from './findSimilarDrug';
 import type {Edit, Reading} from './types';
 
@@ -41,7 +41,7 @@ function findEditAt(text: string, terms: readonly Term[], first: number) {
     hasUnknownWord ||= term.tags.unknown === true;
     const match =
       hasUnknownWord &&
-      CONTEXTS.drug({terms, first, last}) &&
+      isDrugContext({terms, first, last}) &&
       findSimilarDrug(text.slice(start, term.end));
     if (match && match.cost < (best?.cost ?? Infinity)) {
       const edit = {start, end: term.end, replacement: match.name};

@@ -1,7 +1,9 @@
 import anatomy from '@assets/voice/anatomy.json';
+import blockers from '@assets/voice/blockers.json';
 import concepts from '@assets/voice/concepts.json';
 import cues from '@assets/voice/cues.json';
 import drugs from '@assets/voice/drugs.json';
+import grammar from '@assets/voice/grammar.json';
 import otherDrugs from '@assets/voice/otherDrugs.json';
 import quantities from '@assets/voice/quantities.json';
 import verbs from '@assets/voice/verbs.json';
@@ -53,7 +55,11 @@ function addConcepts(lexicon: Lexicon) {
 }
 
 function addGrammar(lexicon: Lexicon) {
-  for (const [tag, patterns] of getEntries(cues)) {
+  for (const [tag, patterns] of getEntries({
+    ...grammar,
+    ...blockers,
+    ...cues,
+  })) {
     addMeaning(lexicon, patterns, {tags: {[tag]: true}});
   }
   for (const [family, forms] of getEntries(verbs)) {

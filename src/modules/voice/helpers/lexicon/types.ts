@@ -1,5 +1,7 @@
+import type blockers from '@assets/voice/blockers.json';
 import type concepts from '@assets/voice/concepts.json';
 import type cues from '@assets/voice/cues.json';
+import type grammar from '@assets/voice/grammar.json';
 import type quantities from '@assets/voice/quantities.json';
 import type verbs from '@assets/voice/verbs.json';
 import type {Route} from '@modules/catalog/types';
@@ -12,7 +14,9 @@ export type ConceptType = keyof typeof concepts | 'drug' | 'otherDrug';
 
 /** The grammatical roles of a phrase. docs/voice.md describes each. */
 export type Tag =
+  | keyof typeof blockers
   | keyof typeof cues
+  | keyof typeof grammar
   | VerbFamily
   | Mood
   | 'unknown'

@@ -2,6 +2,7 @@ import type {RecordCommand, VoiceCommand} from '../../types';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {ClassifiedClause, ConceptType} from '../lexicon/types';
 import {findVerbs, hasVerbOf, type Matcher, type Statement} from './evidence';
+import {matchCompressions, matchPulseCheck} from './matchCompressions';
 import {createDrugRecord, matchDrug} from './matchDrug';
 import {
   matchDiagnostic,
@@ -10,18 +11,10 @@ import {
   matchRhythm,
   matchRosc,
 } from './matchFindings';
+import {matchFluid} from './matchFluid';
 import {matchFragment} from './matchFragment';
-import {
-  createShockRecord,
-  matchAccess,
-  matchAirway,
-  matchCharge,
-  matchCompressions,
-  matchFluid,
-  matchProcedure,
-  matchPulseCheck,
-  matchShock,
-} from './matchInterventions';
+import {matchAccess, matchAirway, matchProcedure} from './matchProcedures';
+import {createShockRecord, matchCharge, matchShock} from './matchShock';
 
 const matchNothing: Matcher = () => [];
 

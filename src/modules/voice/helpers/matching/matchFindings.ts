@@ -46,7 +46,7 @@ function isStated(statement: Statement): boolean {
   );
   const isPredicate =
     before?.tags.copula ||
-    (before?.tags.pointer && before !== terms[0]) ||
+    (before?.tags.in && before !== terms[0]) ||
     before?.tags.present;
   return (
     !isDefinition &&

@@ -62,18 +62,16 @@ function isBareCompletion(clause: ClassifiedClause): boolean {
     clause.terms.every(
       ({tags}) => tags.administer || tags.copula || tags.filler || tags.pronoun,
     ) &&
-    clause.terms.some(
-      ({tags}) => tags.pronoun || (tags.completion && !tags.pointer),
-    )
+    clause.terms.some(({tags}) => tags.pronoun || (tags.completion && !tags.in))
   );
 }
 
 /** Matches a clause without a concept, which refers to an earlier utterance. */
 export function matchFragment(clause: ClassifiedClause): VoiceCommand[] {
   if (hasTag(clause, 'undo')) {
-    const isWish =
+    const isHypothetical =
       clause.blocker !== 'negation' || hasTag(clause, 'prohibition');
-    return isWish ? [] : [{kind: 'scratch'}];
+    return isHypothetical ? [] : [{kind: 'scratch'}];
   }
   const isDelivery =
     hasTag(clause, 'shockVerb') && countUnknownWords(clause) === 0;

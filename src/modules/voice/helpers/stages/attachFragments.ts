@@ -7,7 +7,7 @@ import {
 } from '../clauseQueries';
 import type {Clause, Term} from '../lexicon/types';
 import {hasDoseUnit, isFinding, isPlainFiller, isVerb} from '../termQueries';
-import {findWordBlocker} from './findBlocker';
+import {findWordBlocker} from '../classification/findBlocker';
 
 /** A longer clause is room talk; the bound also keeps parsing linear. */
 const MAX_CLAUSE_LENGTH = 24;
@@ -41,7 +41,8 @@ const isRetraction: Rule = (_clause, fragment) =>
 const isQuestionTag: Rule = (_clause, fragment) =>
   fragment.terms.every(term => isProForm(term) && !isVerb(term)) &&
   fragment.terms.some(
-    ({tags}) => tags.questionTag || (tags.question && tags.auxiliary),
+    ({tags}) =>
+      (tags.questionTag && tags.doubt) || (tags.question && tags.auxiliary),
   );
 
 /** "Epi, one milligram, IV" and "give epi, it's in". */
@@ -122,7 +123,7 @@ function resolvePronoun(clause: Clause, fragment: Clause): Clause | undefined {
     !hasTag(clause, 'negation') &&
     !hasTag(clause, 'condition') &&
     fragment.link !== 'conjunction' &&
-    fragment.terms.some(({tags}) => tags.administer && !tags.pointer) &&
+    fragment.terms.some(({tags}) => tags.administer && !tags.in) &&
     fragment.terms.every(
       term =>
         term.tags.administer ||
@@ -130,7 +131,7 @@ function resolvePronoun(clause: Clause, fragment: Clause): Clause | undefined {
         term.tags.copula ||
         term.tags.present ||
         term.tags.of ||
-        term.tags.pointer ||
+        term.tags.in ||
         term.route ||
         hasDoseUnit(term.quantity),
     );

@@ -2,8 +2,8 @@ import {findLast} from '@modules/codes/helpers/findLast';
 import {hasVerb} from '../clauseQueries';
 import type {ClassifiedClause, Clause, Term} from '../lexicon/types';
 import {hasDoseUnit, isDrugOrFluid, isVerb} from '../termQueries';
-import {findBlocker} from './findBlocker';
-import {spreadBlockers} from './spreadBlockers';
+import {findBlocker} from '../classification/findBlocker';
+import {spreadBlockers} from '../classification/spreadBlockers';
 
 /**
  * A verb governs the head if only known words lie between them. An explicit
@@ -26,7 +26,7 @@ function findVerbs({terms, head}: Clause): Term[] {
   );
   return [
     // Before its noun, "in" is a preposition.
-    ...leading.filter(term => !head || !term.tags.pointer),
+    ...leading.filter(term => !head || !term.tags.in),
     ...collect(terms.slice(headIndex + 1)),
   ];
 }

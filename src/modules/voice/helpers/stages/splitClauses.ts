@@ -52,7 +52,7 @@ function isSubjectOfVerb(terms: readonly Term[], index: number): boolean {
     (terms[index]?.tags.possess ||
       !(
         next.quantity ||
-        next.tags.pointer ||
+        next.tags.in ||
         isModifier(next) ||
         isSeparator(next) ||
         (next.concept && !next.concept.mood)

@@ -73,7 +73,7 @@ function isByThirdParty({terms, head}: Clause): boolean {
       term.tags.active ||
       (term.tags.completion &&
         term.tags.administer &&
-        !term.tags.pointer &&
+        !term.tags.in &&
         head &&
         term.start < head.start);
     return isActivePast && subject?.unknown && !subject.name;
@@ -95,7 +95,7 @@ function isTopic({terms, head}: Clause): boolean {
     head.concept?.type === 'pulseCheck' && terms.some(term => term.tags.stop);
   // "Thirty seconds to pulse check" counts down to it.
   const isAwaited =
-    preposition?.tags.infinitive &&
+    preposition?.tags.to &&
     terms[terms.indexOf(preposition) - 1]?.quantity?.unit === 'duration';
   return Boolean((preposition?.tags.topic && !isPurpose) || isAwaited);
 }
@@ -104,8 +104,7 @@ function isTopic({terms, head}: Clause): boolean {
 function isInfinitive({terms}: Clause): boolean {
   return terms.some(
     ({tags, concept}, index) =>
-      (tags.order || concept?.mood === 'order') &&
-      terms[index - 1]?.tags.infinitive,
+      (tags.order || concept?.mood === 'order') && terms[index - 1]?.tags.to,
   );
 }
 
@@ -123,7 +122,7 @@ function isHandover({terms, head}: Clause): boolean {
 /** "We give epi" states a practice; "we gave epi" and "let's give epi" do not. */
 function isHabit(clause: Clause): boolean {
   const {terms} = clause;
-  const subjectIndex = terms.findIndex(term => term.tags.speakers);
+  const subjectIndex = terms.findIndex(term => term.tags.we);
   const verb = subjectIndex < 0 ? undefined : findNext(terms, subjectIndex);
   return Boolean(
     verb?.tags.order &&
@@ -138,9 +137,7 @@ function isAskedOfListener(clause: Clause): boolean {
   const {terms, head} = clause;
   return (
     head?.concept?.type !== 'rhythm' &&
-    terms.some(
-      ({tags, start}) => tags.addressee && head && start < head.start,
-    ) &&
+    terms.some(({tags, start}) => tags.you && head && start < head.start) &&
     !isImperative(clause) &&
     hasVerb(clause)
   );

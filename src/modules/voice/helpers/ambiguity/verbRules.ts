@@ -1,0 +1,133 @@
+import type {Term} from '../lexicon/types';
+import {
+  findNeighborIndex,
+  findNext,
+  findPrevious,
+  isDrug,
+  isDrugOrFluid,
+  isFinding,
+  isModifier,
+  isPlainFiller,
+  isSeparator,
+  isVerb,
+} from '../termQueries';
+import {retag, type AmbiguityRule} from './ambiguityRule';
+
+/** "Epi is in" is a completion; "in two minutes" and "in the drawer" are not. */
+const resolveIn: AmbiguityRule = (term, index, terms) => {
+  if (!term.tags.in) {
+    return undefined;
+  }
+  if (
+    findNext(terms, index, t => t.tags.filler)?.quantity?.unit === 'duration'
+  ) {
+    return retag(term, {future: true, delay: true});
+  }
+  const noun = findNext(terms, index, t => isModifier(t) && !t.site && !t.side);
+  const subject = findPrevious(
+    terms,
+    index,
+    t => t.tags.copula || t.quantity || isPlainFiller(t),
+  );
+  const isElsewhere =
+    subject?.concept &&
+    !isFinding(subject) &&
+    terms[index + 1]?.tags.determiner &&
+    !noun?.site &&
+    (noun?.tags.unknown ||
+      noun?.tags.equipment ||
+      noun?.tags.request ||
+      (noun?.concept?.type === 'airway' && subject.concept.type === 'fluid') ||
+      noun?.unit);
+  return isElsewhere
+    ? retag(term, {readiness: true})
+    : retag(term, {
+        in: true,
+        trailing: true,
+        completion: true,
+        administer: true,
+        place: true,
+      });
+};
+
+/** An auxiliary before its subject asks a question: "do we", "is the epi in". */
+const resolveInversion: AmbiguityRule = (term, index, terms) => {
+  if (!term.tags.auxiliary) {
+    return undefined;
+  }
+  const previous = findPrevious(terms, index);
+  const next = findNext(terms, index, t => t.tags.negation && !t.tags.no);
+  if (!next || previous?.tags.subject || previous?.tags.auxiliary) {
+    return undefined;
+  }
+  const startsClause =
+    !previous ||
+    isSeparator(previous) ||
+    previous.tags.completion ||
+    (previous.tags.unknown && isDrug(next));
+  const isNounPhrase =
+    (next.concept && !next.concept.mood) ||
+    (isModifier(next) && !(term.tags.possess && next.tags.article));
+  const isInverted =
+    next.tags.subject ||
+    (!term.tags.perform &&
+      (next.tags.definite || (startsClause && isNounPhrase)));
+  return isInverted
+    ? retag(term, {question: true, auxiliary: true})
+    : undefined;
+};
+
+/** "Get the epi" fetches it; "get the epi in" and "get CPR going" are orders. */
+const resolveFetch: AmbiguityRule = (term, index, terms) => {
+  if (!term.tags.fetch) {
+    return undefined;
+  }
+  const isSkipped = (t: Term) =>
+    isModifier(t) || t.quantity || t.route || t.tags.of;
+  const objectIndex = findNeighborIndex(
+    terms,
+    index,
+    1,
+    t => !t.concept && isSkipped(t),
+  );
+  const object = terms[objectIndex];
+  const verb = findNext(terms, objectIndex, isSkipped);
+  const isCaused =
+    (isDrugOrFluid(object) || object?.concept?.type === 'compressions') &&
+    verb &&
+    !verb.tags.order &&
+    (verb.tags.in ||
+      verb.tags.start ||
+      verb.tags.infuse ||
+      verb.tags.administer);
+  return isCaused
+    ? retag(term, {order: true, perform: true, fetch: true})
+    : undefined;
+};
+
+/** "Drawing up epi" has its object after it; "amio drawing up" has it before. */
+const resolveDrawingUp: AmbiguityRule = (term, index, terms) => {
+  if (!term.tags.request || !term.tags.readiness) {
+    return undefined;
+  }
+  const next = findNext(terms, index, isModifier);
+  const hasObject = isDrugOrFluid(next) || next?.quantity;
+  return retag(term, hasObject ? {request: true} : {readiness: true});
+};
+
+/** "Blood going everywhere": a particle before an unknown word is no verb. */
+const resolveWeakVerb: AmbiguityRule = (term, index, terms) =>
+  term.tags.weak &&
+  isVerb(term) &&
+  findNext(terms, index, t => t.tags.determiner || t.tags.filler)?.tags.unknown
+    ? retag(term, {unknown: true})
+    : undefined;
+
+/** For words that can be a verb or a part of one. */
+export const VERB_RULES = [
+  resolveIn,
+  resolveInversion,
+  resolveFetch,
+  resolveDrawingUp,
+  resolveWeakVerb,
+];
