@@ -30,12 +30,15 @@ export type VoiceCommand =
       kind: 'dose';
       dose: SpokenDose;
       isCorrection: boolean;
+      /** No unit, verb or "of" shows that the number is a dose. */
+      isBareNumber: boolean;
       mentionKind: MentionKind;
     }
   /** A completion without its subject: "it's in", "delivered". */
   | {kind: 'complete'}
   | {kind: 'lostPulse'}
-  | {kind: 'charge'; energyJ: number}
+  /** `energyJ` is null if the charge was dumped. */
+  | {kind: 'charge'; energyJ: number | null}
   /** `label` is null if the timer was not named. */
   | {kind: 'timer'; action: 'start' | 'stop'; label: string | null}
   /** Part of the text is clinical and no other command carries it. */

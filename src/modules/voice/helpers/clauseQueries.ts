@@ -1,4 +1,5 @@
-import type {Clause, Tag} from './lexicon/types';
+import type {Tag} from './lexicon/tags';
+import type {Clause} from './lexicon/types';
 import {isVerb} from './termQueries';
 
 export function hasTag({terms}: Clause, tag: Tag): boolean {

@@ -101,8 +101,11 @@ export function applyDose(
   utterance: Utterance,
   command: CommandOfKind<'dose'>,
 ) {
-  const {dose, isCorrection, mentionKind} = command;
-  const {pending, spokenAtMs} = utterance;
+  const {dose, isCorrection, isBareNumber, mentionKind} = command;
+  const {pending, spokenAtMs, followsEvent} = utterance;
+  if (isBareNumber && !followsEvent) {
+    return false;
+  }
   const quantity = {value: dose.value, unit: dose.unit ?? undefined};
   const last = findLastMention(utterance, FOLLOW_UP_WINDOW_MS, hasAmountField);
   const isChargeLatest =
@@ -118,7 +121,9 @@ export function applyDose(
     mentionKind === 'completion' && completeLastOrder(utterance, dose);
   // A read-back of the last dose is not the dose of the next drug.
   const isReadBack = last && getAmount(last.event)?.value === dose.value;
-  if (!isReplaced && !isCompleted && !isReadBack) {
+  if (isReplaced && dose.unit === 'J') {
+    pending.charge = undefined;
+  } else if (!isReplaced && !isCompleted && !isReadBack && !isBareNumber) {
     pending.dose = {dose, spokenAtMs};
   }
   return isReplaced || isCompleted;

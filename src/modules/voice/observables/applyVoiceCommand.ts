@@ -83,7 +83,7 @@ export function applyVoiceCommand(
     case 'dose':
       return applyDose(utterance, command);
     case 'complete':
-      return completeLastOrder(utterance);
+      return utterance.followsEvent && completeLastOrder(utterance);
     case 'cancelOrder':
       return cancelOrder(utterance, command);
     case 'scratch':
@@ -96,7 +96,10 @@ export function applyVoiceCommand(
         recordContent(utterance, createCompressionsContent('start'))
       );
     case 'charge':
-      pending.charge = {energyJ: command.energyJ, spokenAtMs};
+      pending.charge =
+        command.energyJ === null
+          ? undefined
+          : {energyJ: command.energyJ, spokenAtMs};
       return false;
     case 'keepNote':
       return false;

@@ -14,6 +14,7 @@ export type HandledTranscript = ParsedTranscript & {
 export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
   let codeId: string | undefined;
   let pending: PendingAmounts = {};
+  let followsEvent = false;
 
   /** Returns null, and logs nothing, if `text` is blank or no code is active. */
   return function handleTranscript(
@@ -27,17 +28,20 @@ export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
     if (store.codeId !== codeId) {
       codeId = store.codeId;
       pending = {};
+      followsEvent = false;
     }
     const parsed = parseTranscript(text);
     const utterance = {
       store,
       pending,
+      followsEvent,
       rawTranscript: text,
       spokenAtMs: endedAtMs,
     };
     const hasClinicalEffect = parsed.commands
       .map(command => applyVoiceCommand(utterance, command))
       .includes(true);
+    followsEvent = hasClinicalEffect;
     if (
       !hasClinicalEffect ||
       parsed.commands.some(({kind}) => kind === 'keepNote')

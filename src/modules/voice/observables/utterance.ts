@@ -8,6 +8,8 @@ export type Utterance = {
   store: CodeLogStore;
   rawTranscript: string;
   spokenAtMs: number;
+  /** False if other talk came after the last event, so that "it" or a number may be about that. */
+  followsEvent: boolean;
   /** Updated in place, and passed on to the next utterance. */
   pending: PendingAmounts;
 };

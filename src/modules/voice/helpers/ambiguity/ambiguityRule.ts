@@ -1,4 +1,4 @@
-import type {Tags, Term} from '../lexicon/types';
+import type {Term} from '../lexicon/types';
 
 /** Returns the term with one meaning chosen, or undefined if the rule does not apply. */
 export type AmbiguityRule = (
@@ -6,7 +6,3 @@ export type AmbiguityRule = (
   index: number,
   terms: Term[],
 ) => Term | undefined;
-
-export function retag({start, end}: Term, tags: Tags): Term {
-  return {start, end, tags};
-}

@@ -1,3 +1,4 @@
+import {retag} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNext,
@@ -10,7 +11,7 @@ import {
   isModifier,
   isPlainFiller,
 } from '../termQueries';
-import {retag, type AmbiguityRule} from './ambiguityRule';
+import type {AmbiguityRule} from './ambiguityRule';
 
 /** "His tube feeds" is another noun, and "calcium glue something" may be another salt. */
 const resolveUnknownCompound: AmbiguityRule = (term, index, terms) => {
@@ -26,7 +27,7 @@ const resolveUnknownCompound: AmbiguityRule = (term, index, terms) => {
       previous?.tags.determiner &&
       !previous.tags.article &&
       !previous.tags.repeat;
-  return isCompound ? retag(term, {unknown: true}) : undefined;
+  return isCompound ? retag(term, 'unknown') : undefined;
 };
 
 /** In "chest rise with bagging" and "bagging is easy", the verb is a noun. */
@@ -44,7 +45,7 @@ const resolveEquipment: AmbiguityRule = (term, index, terms) =>
   !term.concept.mood &&
   terms[index + 1]?.tags.equipment &&
   !terms[index + 2]?.tags.article
-    ? retag(term, {unknown: true})
+    ? retag(term, 'unknown')
     : undefined;
 
 /** "Amio bolus" is a way to give the drug, not a fluid. */
@@ -56,7 +57,7 @@ const resolveBolus: AmbiguityRule = (term, index, terms) => {
   const isOfDrug =
     isDrug(findPrevious(terms, index, isSkipped)) ||
     isDrug(findNext(terms, index, isSkipped));
-  return isOfDrug ? retag(term, {descriptor: true, bolus: true}) : undefined;
+  return isOfDrug ? retag(term, 'descriptor', 'bolus') : undefined;
 };
 
 function isRoute(terms: readonly Term[], index: number): boolean {
@@ -92,7 +93,7 @@ const resolveRoute: AmbiguityRule = (term, index, terms) => {
     return undefined;
   }
   return isRoute(terms, index)
-    ? {...retag(term, {filler: true}), route: term.route}
+    ? {...retag(term, 'filler'), route: term.route}
     : {...term, route: undefined};
 };
 

@@ -1,5 +1,6 @@
+import {retag} from '../lexicon/createTerm';
 import {findNext, findPrevious, isModifier} from '../termQueries';
-import {retag, type AmbiguityRule} from './ambiguityRule';
+import type {AmbiguityRule} from './ambiguityRule';
 
 const MAX_SHOCK_NUMBER = 12;
 const IV_GAUGES = [14, 16, 18, 20, 22, 24];
@@ -30,7 +31,7 @@ const resolveShockNumber: AmbiguityRule = (term, index, terms) => {
     terms[index - 1]?.concept?.type === 'shock' &&
     !terms[index + 1]?.tags.of;
   return isOrdinal
-    ? {...retag(term, {trailing: true}), ordinal: quantity.value}
+    ? {...retag(term, 'trailing'), ordinal: quantity.value}
     : undefined;
 };
 
@@ -45,7 +46,7 @@ const resolveGauge: AmbiguityRule = (term, index, terms) => {
     !findPrevious(terms, index, isModifier)?.concept &&
     findNext(terms, index + 1, t => !t.site && isModifier(t))?.site;
   const concept = {type: 'access', id: 'iv', isGeneric: true} as const;
-  return isGauge ? {...retag(term, {}), concept} : undefined;
+  return isGauge ? {...retag(term), concept} : undefined;
 };
 
 /** For a term with a quantity. */

@@ -1,3 +1,4 @@
+import {retag} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -11,7 +12,7 @@ import {
   isSeparator,
   isVerb,
 } from '../termQueries';
-import {retag, type AmbiguityRule} from './ambiguityRule';
+import type {AmbiguityRule} from './ambiguityRule';
 
 /** "Epi is in" is a completion; "in two minutes" and "in the drawer" are not. */
 const resolveIn: AmbiguityRule = (term, index, terms) => {
@@ -21,7 +22,7 @@ const resolveIn: AmbiguityRule = (term, index, terms) => {
   if (
     findNext(terms, index, t => t.tags.filler)?.quantity?.unit === 'duration'
   ) {
-    return retag(term, {future: true, delay: true});
+    return retag(term, 'future', 'delay');
   }
   const noun = findNext(terms, index, t => isModifier(t) && !t.site && !t.side);
   const subject = findPrevious(
@@ -40,14 +41,8 @@ const resolveIn: AmbiguityRule = (term, index, terms) => {
       (noun?.concept?.type === 'airway' && subject.concept.type === 'fluid') ||
       noun?.unit);
   return isElsewhere
-    ? retag(term, {readiness: true})
-    : retag(term, {
-        in: true,
-        trailing: true,
-        completion: true,
-        administer: true,
-        place: true,
-      });
+    ? retag(term, 'readiness')
+    : retag(term, 'in', 'trailing', 'completion', 'administer', 'place');
 };
 
 /** An auxiliary before its subject asks a question: "do we", "is the epi in". */
@@ -66,15 +61,14 @@ const resolveInversion: AmbiguityRule = (term, index, terms) => {
     previous.tags.completion ||
     (previous.tags.unknown && isDrug(next));
   const isNounPhrase =
+    (next.quantity && term.tags.copula && !previous?.tags.completion) ||
     (next.concept && !next.concept.mood) ||
     (isModifier(next) && !(term.tags.possess && next.tags.article));
   const isInverted =
     next.tags.subject ||
     (!term.tags.perform &&
       (next.tags.definite || (startsClause && isNounPhrase)));
-  return isInverted
-    ? retag(term, {question: true, auxiliary: true})
-    : undefined;
+  return isInverted ? retag(term, 'question', 'auxiliary') : undefined;
 };
 
 /** "Get the epi" fetches it; "get the epi in" and "get CPR going" are orders. */
@@ -100,9 +94,7 @@ const resolveFetch: AmbiguityRule = (term, index, terms) => {
       verb.tags.start ||
       verb.tags.infuse ||
       verb.tags.administer);
-  return isCaused
-    ? retag(term, {order: true, perform: true, fetch: true})
-    : undefined;
+  return isCaused ? retag(term, 'order', 'perform', 'fetch') : undefined;
 };
 
 /** "Drawing up epi" has its object after it; "amio drawing up" has it before. */
@@ -112,7 +104,7 @@ const resolveDrawingUp: AmbiguityRule = (term, index, terms) => {
   }
   const next = findNext(terms, index, isModifier);
   const hasObject = isDrugOrFluid(next) || next?.quantity;
-  return retag(term, hasObject ? {request: true} : {readiness: true});
+  return retag(term, hasObject ? 'request' : 'readiness');
 };
 
 /** "Blood going everywhere": a particle before an unknown word is no verb. */
@@ -120,7 +112,7 @@ const resolveWeakVerb: AmbiguityRule = (term, index, terms) =>
   term.tags.weak &&
   isVerb(term) &&
   findNext(terms, index, t => t.tags.determiner || t.tags.filler)?.tags.unknown
-    ? retag(term, {unknown: true})
+    ? retag(term, 'unknown')
     : undefined;
 
 /** For words that can be a verb or a part of one. */

@@ -5,7 +5,8 @@ import {
   isCompleted,
   isImperative,
 } from '../clauseQueries';
-import type {Blocker, Clause, Tag} from '../lexicon/types';
+import type {Tag, Tags} from '../lexicon/tags';
+import type {Blocker, Clause} from '../lexicon/types';
 import {isPlausibleQuantity} from '../matching/plausibility';
 import {findNext, findPrevious, isDrug, isModifier} from '../termQueries';
 
@@ -26,9 +27,25 @@ const BLOCKING_TAGS: readonly (readonly [Tag, Blocker])[] = [
   ['readiness', 'preparation'],
 ];
 
+/** Tags instances are shared, so there are few of them. */
+const blockingIndexes = new Map<Tags, number>();
+
+/** The first entry of `BLOCKING_TAGS` that `tags` has, or Infinity. */
+function getBlockingIndex(tags: Tags): number {
+  let index = blockingIndexes.get(tags);
+  if (index === undefined) {
+    const foundIndex = BLOCKING_TAGS.findIndex(([tag]) => tags[tag]);
+    index = foundIndex < 0 ? Infinity : foundIndex;
+    blockingIndexes.set(tags, index);
+  }
+  return index;
+}
+
 /** The blocker that a word of the clause states. */
 export function findWordBlocker({terms}: Clause): Blocker | undefined {
-  return BLOCKING_TAGS.find(([tag]) => terms.some(term => term.tags[tag]))?.[1];
+  return BLOCKING_TAGS[
+    Math.min(...terms.map(({tags}) => getBlockingIndex(tags)))
+  ]?.[1];
 }
 
 /** "Two rounds of epi", "three epis" and "shocked three times" count past events. */
@@ -100,12 +117,14 @@ function isTopic({terms, head}: Clause): boolean {
   return Boolean((preposition?.tags.topic && !isPurpose) || isAwaited);
 }
 
-/** "Press the button to deliver a shock" states a purpose. */
-function isInfinitive({terms}: Clause): boolean {
-  return terms.some(
-    ({tags, concept}, index) =>
-      (tags.order || concept?.mood === 'order') && terms[index - 1]?.tags.to,
-  );
+/** "Press the button to deliver a shock" and "thanks for starting CPR" are about an action. */
+function isNonFinite({terms}: Clause): boolean {
+  return terms.some(({tags, concept}, index) => {
+    const previous = terms[index - 1]?.tags;
+    return tags.order || concept?.mood === 'order'
+      ? previous?.to
+      : tags.progress && previous?.topic;
+  });
 }
 
 /** "Give the amio to Tom" and "put the tube on the table" move an object. */
@@ -152,7 +171,7 @@ export function findBlocker(clause: Clause): Blocker | undefined {
   if (isTally(clause) || isPastState(clause) || isByThirdParty(clause)) {
     return 'history';
   }
-  if (isInfinitive(clause) || isHandover(clause)) {
+  if (isNonFinite(clause) || isHandover(clause)) {
     return 'preparation';
   }
   if (isAskedOfListener(clause)) {

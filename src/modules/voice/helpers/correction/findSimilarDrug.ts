@@ -21,6 +21,8 @@ const MIN_SOUND_LENGTH = 4;
 const MAX_SOUND_LENGTH_DIFFERENCE = 2;
 const SOUND_EDIT_COST = 2;
 const MIN_COST_MARGIN = 2;
+/** Another drug that is spelled this closely is a possible reading, however it sounds. */
+const MAX_TYPO_COUNT = 2;
 /**
  * The share of letters that may differ. One unknown word may be a real drug
  * that no list has, so it gets less room than a name split into several words.
@@ -51,22 +53,22 @@ function createCandidates(drugId: string | undefined, patterns: string[]) {
     );
 }
 
-/** By the first phonetic consonant or vowel, which a match must share. */
-const getCandidates = createLazyValue(() => {
-  const candidatesByOnset = new Map<string, Candidate[]>();
-  for (const candidate of [
-    ...DRUGS.flatMap(({id, label}) => createCandidates(id, [label])),
-    ...drugs.flatMap(({id, nouns}) => createCandidates(id, nouns)),
-    ...createCandidates(undefined, otherDrugs),
-  ]) {
-    const onset = candidate.sound.charAt(0);
-    candidatesByOnset.set(onset, [
-      ...(candidatesByOnset.get(onset) ?? []),
-      candidate,
-    ]);
-  }
-  return candidatesByOnset;
-});
+const getCandidates = createLazyValue(() => [
+  ...DRUGS.flatMap(({id, label}) => createCandidates(id, [label])),
+  ...drugs.flatMap(({id, nouns}) => createCandidates(id, nouns)),
+  ...createCandidates(undefined, otherDrugs),
+]);
+
+function compareCandidate(
+  candidate: Candidate,
+  letters: string,
+  sound: string,
+) {
+  const editCount = distance(letters, candidate.letters);
+  const soundEditCount = distance(sound, candidate.sound);
+  const cost = editCount + SOUND_EDIT_COST * soundEditCount;
+  return {candidate, editCount, soundEditCount, cost};
+}
 
 function getMaxDifference(soundEditCount: number, wordCount: number): number {
   if (soundEditCount === 0) {
@@ -91,22 +93,14 @@ export function findSimilarDrug(phrase: string): SimilarDrug | undefined {
     return undefined;
   }
   const [sound] = doubleMetaphone(letters);
-  const [best, ...others] = (getCandidates().get(sound.charAt(0)) ?? [])
+  const [best] = getCandidates()
     .filter(
       candidate =>
+        candidate.sound[0] === sound[0] &&
         Math.abs(candidate.sound.length - sound.length) <=
-        MAX_SOUND_LENGTH_DIFFERENCE,
+          MAX_SOUND_LENGTH_DIFFERENCE,
     )
-    .map(candidate => {
-      const editCount = distance(letters, candidate.letters);
-      const soundEditCount = distance(sound, candidate.sound);
-      return {
-        candidate,
-        editCount,
-        soundEditCount,
-        cost: editCount + SOUND_EDIT_COST * soundEditCount,
-      };
-    })
+    .map(candidate => compareCandidate(candidate, letters, sound))
     .sort((first, second) => first.cost - second.cost);
   if (best?.candidate.drugId === undefined) {
     return undefined;
@@ -117,12 +111,16 @@ export function findSimilarDrug(phrase: string): SimilarDrug | undefined {
     candidate.sound.length < MIN_SOUND_LENGTH
       ? MAX_DIFFERENCES.misspelling
       : getMaxDifference(soundEditCount, words.length);
-  const isAmbiguous = others.some(
-    other =>
-      other.candidate.drugId !== candidate.drugId &&
-      other.cost < cost + MIN_COST_MARGIN,
-  );
-  return editCount <= maxDifference * candidate.letters.length && !isAmbiguous
-    ? {name: candidate.name, cost}
-    : undefined;
+  if (editCount > maxDifference * candidate.letters.length) {
+    return undefined;
+  }
+  const isAmbiguous = getCandidates()
+    .filter(other => other.drugId !== candidate.drugId)
+    .map(other => compareCandidate(other, letters, sound))
+    .some(
+      other =>
+        other.cost < cost + MIN_COST_MARGIN ||
+        other.editCount <= Math.min(editCount, MAX_TYPO_COUNT),
+    );
+  return isAmbiguous ? undefined : {name: candidate.name, cost};
 }

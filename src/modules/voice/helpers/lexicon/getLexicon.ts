@@ -1,15 +1,13 @@
 import anatomy from '@assets/voice/anatomy.json';
-import blockers from '@assets/voice/blockers.json';
 import concepts from '@assets/voice/concepts.json';
-import cues from '@assets/voice/cues.json';
 import drugs from '@assets/voice/drugs.json';
-import grammar from '@assets/voice/grammar.json';
 import otherDrugs from '@assets/voice/otherDrugs.json';
 import quantities from '@assets/voice/quantities.json';
 import verbs from '@assets/voice/verbs.json';
 import {DRUGS} from '@modules/catalog/helpers/drugs';
 import {createLazyValue, getEntries} from './assetHelpers';
 import {addPattern, type PhraseTrie} from './phraseTrie';
+import {addTags, createTags, MOODS, PATTERNS_BY_TAG, type Tag} from './tags';
 import type {Concept, ConceptType, Meaning, Mood} from './types';
 
 type Lexicon = PhraseTrie<Meaning>;
@@ -17,18 +15,17 @@ type PatternsByMood = Partial<Record<Mood, string[]>>;
 type ConceptEntry = Omit<Concept, 'type' | 'mood'> &
   PatternsByMood & {nouns?: string[]};
 
-const MOODS: readonly Mood[] = ['order', 'progress', 'completion'];
-
 /** A phrase that is listed in several places keeps all of its meanings. */
 function addMeaning(
   lexicon: Lexicon,
   patterns: readonly string[] = [],
-  meaning: Partial<Meaning>,
+  meaning: Omit<Meaning, 'tags'>,
+  ...tags: Tag[]
 ) {
-  const initial = {tags: {}, ...meaning};
+  const initial = {...meaning, tags: createTags(...tags)};
   const merge = (current?: Meaning) =>
     current
-      ? {...current, ...meaning, tags: {...current.tags, ...meaning.tags}}
+      ? {...current, ...meaning, tags: addTags(current.tags, tags)}
       : initial;
   patterns.forEach(pattern => addPattern(lexicon, pattern, merge));
 }
@@ -55,18 +52,13 @@ function addConcepts(lexicon: Lexicon) {
 }
 
 function addGrammar(lexicon: Lexicon) {
-  for (const [tag, patterns] of getEntries({
-    ...grammar,
-    ...blockers,
-    ...cues,
-  })) {
-    addMeaning(lexicon, patterns, {tags: {[tag]: true}});
+  for (const [tag, patterns] of getEntries(PATTERNS_BY_TAG)) {
+    addMeaning(lexicon, patterns, {}, tag);
   }
   for (const [family, forms] of getEntries(verbs)) {
     const patternsByMood: PatternsByMood = forms;
     for (const mood of MOODS) {
-      const tags = {[family]: true, [mood]: true};
-      addMeaning(lexicon, patternsByMood[mood], {tags});
+      addMeaning(lexicon, patternsByMood[mood], {}, family, mood);
     }
   }
 }
@@ -81,7 +73,7 @@ function addQuantities(lexicon: Lexicon) {
   for (const [unit, patterns] of getEntries(quantities.units)) {
     addMeaning(lexicon, patterns, {unit});
   }
-  addMeaning(lexicon, quantities.ratios, {tags: {inertNumber: true}});
+  addMeaning(lexicon, quantities.ratios, {}, 'inertNumber');
 }
 
 function addAnatomy(lexicon: Lexicon) {

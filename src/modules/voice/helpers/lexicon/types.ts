@@ -1,36 +1,14 @@
-import type blockers from '@assets/voice/blockers.json';
 import type concepts from '@assets/voice/concepts.json';
-import type cues from '@assets/voice/cues.json';
-import type grammar from '@assets/voice/grammar.json';
 import type quantities from '@assets/voice/quantities.json';
 import type verbs from '@assets/voice/verbs.json';
 import type {Route} from '@modules/catalog/types';
 import type {TextRange} from '../../types';
+import {MOODS, type Tags} from './tags';
 
-export type Mood = 'order' | 'progress' | 'completion';
+export type Mood = (typeof MOODS)[number];
 export type VerbFamily = keyof typeof verbs;
 export type Unit = keyof typeof quantities.units;
 export type ConceptType = keyof typeof concepts | 'drug' | 'otherDrug';
-
-/** The grammatical roles of a phrase. docs/voice.md describes each. */
-export type Tag =
-  | keyof typeof blockers
-  | keyof typeof cues
-  | keyof typeof grammar
-  | VerbFamily
-  | Mood
-  | 'unknown'
-  /** An unknown word with a capital, so probably a person. */
-  | 'name'
-  /** A number written in digits. */
-  | 'numeral'
-  /** The speaker corrected an earlier number or name to this one. */
-  | 'corrected'
-  /** The "in" of "in two minutes". */
-  | 'delay'
-  /** A number that measures nothing: counting, a clock time, a ratio. */
-  | 'inertNumber';
-export type Tags = Readonly<Partial<Record<Tag, true>>>;
 
 /** Something that can be charted or commanded. */
 export type Concept = {

@@ -101,7 +101,9 @@ export function matchClause(
   const isAllowed =
     !blocker ||
     (concept.type === 'charge' &&
-      (blocker === 'preparation' || blocker === 'future'));
+      (blocker === 'preparation' ||
+        blocker === 'future' ||
+        (blocker === 'negation' && hasTag(clause, 'failure'))));
   return cancellation.length === 0 && isAllowed
     ? MATCHERS[concept.type](statement)
     : cancellation;

@@ -2,8 +2,8 @@ import {
   createFluidContent,
   createShockContent,
 } from '@modules/codes/helpers/createContent';
-import type {VoiceCommand} from '../../types';
-import {countUnknownWords, hasTag} from '../clauseQueries';
+import type {CommandOfKind, SpokenDose, VoiceCommand} from '../../types';
+import {countUnknownWords, hasTag, hasVerb} from '../clauseQueries';
 import type {ClassifiedClause, Term} from '../lexicon/types';
 import {
   getDoseUnit,
@@ -13,6 +13,25 @@ import {
 } from '../termQueries';
 import {createRecord, findVerbs, getMentionKind} from './evidence';
 import {getVolumeMl, isEnergy, isVolume} from './plausibility';
+
+/** A bare number up to this is probably the end of a count. */
+const MAX_COMPRESSION_COUNT = 30;
+
+function createDoseCommand(
+  clause: ClassifiedClause,
+  term: Term,
+  dose: SpokenDose,
+): CommandOfKind<'dose'> {
+  const isCorrection = term.tags.corrected;
+  return {
+    kind: 'dose',
+    dose,
+    isCorrection,
+    isBareNumber:
+      !dose.unit && !isCorrection && !hasTag(clause, 'of') && !hasVerb(clause),
+    mentionKind: getMentionKind(clause),
+  };
+}
 
 /** "200 joules delivered" is a shock; "200 joules" alone selects the energy. */
 function matchEnergy(clause: ClassifiedClause, term: Term): VoiceCommand[] {
@@ -24,11 +43,11 @@ function matchEnergy(clause: ClassifiedClause, term: Term): VoiceCommand[] {
     return [createRecord(clause, createShockContent(value))];
   }
   const charge = {kind: 'charge', energyJ: value} as const;
-  if (term.tags.corrected) {
-    const dose = {value, unit: 'J'} as const;
-    return [{kind: 'dose', dose, isCorrection: true, mentionKind: 'readBack'}];
+  if (clause.blocker) {
+    return clause.blocker === 'preparation' ? [charge] : [];
   }
-  return !clause.blocker || clause.blocker === 'preparation' ? [charge] : [];
+  const dose = createDoseCommand(clause, term, {value, unit: 'J'});
+  return term.tags.corrected ? [dose] : [charge, dose];
 }
 
 function matchDose(clause: ClassifiedClause, term: Term): VoiceCommand[] {
@@ -37,21 +56,25 @@ function matchDose(clause: ClassifiedClause, term: Term): VoiceCommand[] {
   if (!isPlain || quantity.unit === 'container' || quantity.value <= 0) {
     return [];
   }
-  const isBareNumber = clause.terms.every(
+  const isAlone = clause.terms.every(
     t => t === term || isPlainFiller(t) || t.tags.administer || t.tags.repeat,
   );
-  const isStated = hasDoseUnit(quantity) || term.tags.corrected || isBareNumber;
-  if (!isStated || clause.terms[clause.terms.indexOf(term) - 1]?.tags.at) {
+  const isTime = clause.terms[clause.terms.indexOf(term) - 1]?.tags.at;
+  if (isTime || !(hasDoseUnit(quantity) || term.tags.corrected || isAlone)) {
     return [];
   }
-  const dose =
+  const command = createDoseCommand(
+    clause,
+    term,
     quantity.unit === 'L'
-      ? {value: getVolumeMl(quantity), unit: 'mL' as const}
-      : {value: quantity.value, unit: getDoseUnit(quantity.unit) ?? null};
-  const isCorrection = term.tags.corrected === true;
-  return [
-    {kind: 'dose', dose, isCorrection, mentionKind: getMentionKind(clause)},
-  ];
+      ? {value: getVolumeMl(quantity), unit: 'mL'}
+      : {value: quantity.value, unit: getDoseUnit(quantity.unit) ?? null},
+  );
+  return command.isBareNumber &&
+    quantity.value <= MAX_COMPRESSION_COUNT &&
+    Number.isInteger(quantity.value)
+    ? []
+    : [command];
 }
 
 /** "It's in", "given", "delivered". */

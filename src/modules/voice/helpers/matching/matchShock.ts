@@ -1,6 +1,7 @@
+import type {MentionCues} from '@modules/codes/eventContent';
 import {createShockContent} from '@modules/codes/helpers/createContent';
 import {findLast} from '@modules/codes/helpers/findLast';
-import {countUnknownWords} from '../clauseQueries';
+import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {Clause} from '../lexicon/types';
 import {
   createRecord,
@@ -19,10 +20,13 @@ function findEnergy({terms}: Clause): number | undefined {
   )?.quantity?.value;
 }
 
-export function createShockRecord(statement: Statement) {
+export function createShockRecord(
+  statement: Statement,
+  cues?: Partial<MentionCues>,
+) {
   const isSynchronized = statement.concept.id === 'cardioversion';
   const content = createShockContent(findEnergy(statement), {isSynchronized});
-  return createRecord(statement, content);
+  return createRecord(statement, content, cues);
 }
 
 export const matchShock: Matcher = statement => {
@@ -31,27 +35,33 @@ export const matchShock: Matcher = statement => {
     countUnknownWords(statement) <= 1 &&
     statement.verbs.length === 0;
   // "Shock him" and "shock the patient" use the noun as a verb.
-  const isImperative =
+  const isOrder =
     statement.terms[0] === statement.head &&
+    !statement.concept.mood &&
+    statement.verbs.length === 0 &&
     statement.terms.every(
       term =>
         term === statement.head ||
         term.tags.filler ||
         term.tags.subject ||
         term.tags.determiner ||
+        (term.quantity && isEnergy(term.quantity)) ||
         term.tags.repeat,
     );
   const isEvent =
     hasVerbOf(statement, ['administer', 'perform']) ||
     isAtEnergy ||
-    isImperative ||
+    isOrder ||
     standsAlone(statement);
   return isEvent && findVerbs(statement, ['stop']).length === 0
-    ? [createShockRecord(statement)]
+    ? [createShockRecord(statement, isOrder ? {kind: 'order'} : {})]
     : [];
 };
 
 export const matchCharge: Matcher = statement => {
+  if (hasTag(statement, 'failure')) {
+    return [{kind: 'charge', energyJ: null}];
+  }
   const energyJ = findEnergy(statement);
   return energyJ === undefined ? [] : [{kind: 'charge', energyJ}];
 };

@@ -1,3 +1,5 @@
+import {retag} from '../lexicon/createTerm';
+import {addTags} from '../lexicon/tags';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -33,7 +35,7 @@ function isMarkerPart(term: Term) {
 }
 
 function markCorrected(term: Term): Term {
-  return {...term, tags: {...term.tags, corrected: true}};
+  return {...term, tags: addTags(term.tags, ['corrected'])};
 }
 
 /** Returns where the marker that ends before `end` starts, or -1 if there is none. */
@@ -93,7 +95,7 @@ function dropNegatedQuantity(output: Term[], following?: Term): boolean {
     return true;
   }
   if (isCorrectable(following)) {
-    output[negationIndex] = {...negation, tags: {correction: true}};
+    output[negationIndex] = retag(negation, 'correction');
     return true;
   }
   return false;
@@ -120,7 +122,7 @@ function correctConcept(output: Term[], term: Term): boolean {
   if (!marker || isNegation || !hasTarget) {
     return false;
   }
-  output.splice(start, leadInStart - start, {...marker, tags: {comma: true}});
+  output.splice(start, leadInStart - start, retag(marker, 'comma'));
   output.push(markCorrected(term));
   return true;
 }

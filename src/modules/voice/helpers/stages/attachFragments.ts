@@ -1,3 +1,4 @@
+import {findWordBlocker} from '../classification/findBlocker';
 import {
   countUnknownWords,
   hasQuantity,
@@ -5,9 +6,9 @@ import {
   hasVerb,
   isCompleted,
 } from '../clauseQueries';
+import {retag} from '../lexicon/createTerm';
 import type {Clause, Term} from '../lexicon/types';
 import {hasDoseUnit, isFinding, isPlainFiller, isVerb} from '../termQueries';
-import {findWordBlocker} from '../classification/findBlocker';
 
 /** A longer clause is room talk; the bound also keeps parsing linear. */
 const MAX_CLAUSE_LENGTH = 24;
@@ -171,7 +172,7 @@ export function attachFragments(clauses: readonly Clause[]): Clause[] {
       const reversal = clause.terms.find(term => term.tags.reversal);
       if (reversal && previous?.head) {
         result[result.length - 1] = appendTerms(previous, [
-          {...reversal, tags: {retraction: true}},
+          retag(reversal, 'retraction'),
         ]);
       }
       continue;

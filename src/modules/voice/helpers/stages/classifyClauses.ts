@@ -1,9 +1,9 @@
 import {findLast} from '@modules/codes/helpers/findLast';
+import {findBlocker} from '../classification/findBlocker';
+import {spreadBlockers} from '../classification/spreadBlockers';
 import {hasVerb} from '../clauseQueries';
 import type {ClassifiedClause, Clause, Term} from '../lexicon/types';
 import {hasDoseUnit, isDrugOrFluid, isVerb} from '../termQueries';
-import {findBlocker} from '../classification/findBlocker';
-import {spreadBlockers} from '../classification/spreadBlockers';
 
 /**
  * A verb governs the head if only known words lie between them. An explicit

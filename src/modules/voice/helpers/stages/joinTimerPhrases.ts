@@ -1,3 +1,4 @@
+import {createTerm, retag} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -63,13 +64,12 @@ export function joinTimerPhrases(terms: readonly Term[], text: string): Term[] {
     const nameTerms = trailing.length > 0 ? trailing : leading;
     const id = getLabel(nameTerms, text);
     nextIndex = index + 1 + (trailing.length > 0 ? trailing.length + 1 : 0);
-    result.push({
-      start: (leading[0] ?? term).start,
-      end: (trailing.at(-1) ?? term).end,
-      ...([...leading, ...trailing].some(isBuiltInTimerName)
-        ? {tags: {unknown: true}}
-        : {tags: {}, concept: {type: 'timer', id}}),
-    });
+    const timer = createTerm(
+      {start: (leading[0] ?? term).start, end: (trailing.at(-1) ?? term).end},
+      {concept: {type: 'timer', id}},
+    );
+    const isBuiltIn = [...leading, ...trailing].some(isBuiltInTimerName);
+    result.push(isBuiltIn ? retag(timer, 'unknown') : timer);
   });
   return result;
 }

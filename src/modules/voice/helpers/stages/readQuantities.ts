@@ -1,3 +1,5 @@
+import {createTerm, retag} from '../lexicon/createTerm';
+import {createTags, NO_TAGS} from '../lexicon/tags';
 import type {Quantity, Term} from '../lexicon/types';
 import {readAddedHalf, readNumber} from './readNumber';
 
@@ -88,16 +90,14 @@ function isCounting(terms: readonly Term[], index: number): boolean {
 }
 
 function classifyNumber(term: Term, index: number, terms: Term[]): Term {
-  const {start, end, quantity} = term;
+  const {quantity} = term;
   if (!quantity) {
     return term;
   }
   if (terms[index - 1]?.tags.ordinalMarker && !quantity.unit) {
-    return {start, end, tags: {trailing: true}, ordinal: quantity.value};
+    return {...retag(term, 'trailing'), ordinal: quantity.value};
   }
-  return isCounting(terms, index)
-    ? {start, end, tags: {inertNumber: true}}
-    : term;
+  return isCounting(terms, index) ? retag(term, 'inertNumber') : term;
 }
 
 /** Replaces each number and its unit with one quantity term. */
@@ -114,12 +114,9 @@ export function readQuantities(terms: readonly Term[]): Term[] {
       return;
     }
     nextIndex = match.nextIndex;
-    result.push({
-      start: term.start,
-      end: terms[nextIndex - 1]?.end ?? term.end,
-      tags: term.tags.repeat ? {repeat: true} : {},
-      quantity: match.quantity,
-    });
+    const range = {start: term.start, end: (terms[nextIndex - 1] ?? term).end};
+    const tags = term.tags.repeat ? createTags('repeat') : NO_TAGS;
+    result.push(createTerm(range, {tags, quantity: match.quantity}));
   });
   return result.map(classifyNumber);
 }

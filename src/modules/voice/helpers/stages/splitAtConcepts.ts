@@ -1,5 +1,5 @@
-import {isPlausibleQuantity} from '../matching/plausibility';
 import type {Clause, Term} from '../lexicon/types';
+import {isPlausibleQuantity} from '../matching/plausibility';
 import {isModifier, isPlainFiller, isVerb} from '../termQueries';
 
 /** "20 of etomidate 100 of roc" and "ketamine 100 sux 100" differ in who owns the 100. */
@@ -50,7 +50,7 @@ function isLeading(term: Term): boolean {
       tags.request ||
       tags.doubt ||
       (tags.future && tags.embedding) ||
-      (tags.auxiliary && !tags.copula) ||
+      tags.auxiliary ||
       tags.possess ||
       (tags.observe && !tags.place && !tags.trailing),
   );

@@ -1,9 +1,11 @@
+import {createTerm} from '../lexicon/createTerm';
 import {getLexicon} from '../lexicon/getLexicon';
 import {matchLongestPhrase} from '../lexicon/phraseTrie';
+import {createTags, NO_TAGS} from '../lexicon/tags';
 import type {Meaning, Term, Token} from '../lexicon/types';
 
-const UNKNOWN: Meaning = {tags: {unknown: true}};
-const NAME: Meaning = {tags: {unknown: true, name: true}};
+const UNKNOWN: Meaning = {tags: createTags('unknown')};
+const NAME: Meaning = {tags: createTags('unknown', 'name')};
 const NUMERAL_PATTERN = /^\.?\d/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 /** Recognizers write "one fifty" and "three sixty" as the times 1:50 and 3:60. */
@@ -12,15 +14,15 @@ const DOSE_AS_TIME_PATTERN = /^[1-4]:\d[05]$/;
 function readNumeral(word: string): Meaning {
   if (word.includes(':')) {
     return DOSE_AS_TIME_PATTERN.test(word)
-      ? {tags: {}, number: Number(word.replace(':', ''))}
-      : {tags: {inertNumber: true}};
+      ? {tags: NO_TAGS, number: Number(word.replace(':', ''))}
+      : {tags: createTags('inertNumber')};
   }
   const digits = GROUPED_PATTERN.test(word)
     ? word.replace(/,/g, '')
     : word.replace(',', '.');
   const number = Number(digits);
   return number < Number.MAX_SAFE_INTEGER
-    ? {tags: {numeral: true}, number}
+    ? {tags: createTags('numeral'), number}
     : UNKNOWN;
 }
 
@@ -60,11 +62,11 @@ export function tagTerms(tokens: readonly Token[]): Term[] {
     const match = matchPhrase(tokens, index);
     nextIndex = index + (match?.tokenCount ?? 1);
     const meaning = match?.value ?? readUnlistedToken(token);
-    terms.push({
-      ...(meaning.tags.nonClinical ? UNKNOWN : meaning),
+    const range = {
       start: token.start,
       end: (tokens[nextIndex - 1] ?? token).end,
-    });
+    };
+    terms.push(createTerm(range, meaning.tags.nonClinical ? UNKNOWN : meaning));
   });
   return terms;
 }
