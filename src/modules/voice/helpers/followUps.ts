@@ -1,6 +1,8 @@
 import {SECOND_MS} from '@helpers/timeUnits';
 import type {EventContent} from '@modules/codes/eventContent';
 import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
+import {isVoided} from '@modules/codes/helpers/eventPredicates';
+import {findLast} from '@modules/codes/helpers/findLast';
 import {getSpokenMentions} from '@modules/codes/helpers/spokenMentions';
 import type {LogEvent} from '@modules/codes/types';
 import type {RecordCommand, SpokenDose} from '../types';
@@ -64,6 +66,25 @@ export function canTakeDose(
     default:
       return false;
   }
+}
+
+/** "That's shock number three", said well after the third shock, is not a fourth. */
+export function isLateTally(
+  {content, cues}: RecordCommand,
+  events: readonly LogEvent[],
+  nowMs: number,
+): boolean {
+  if (cues.kind !== 'readBack' || cues.ordinal === undefined) {
+    return false;
+  }
+  const latest = findLast(
+    events.slice(-RECENT_EVENT_COUNT),
+    event => event.label === content.label && !isVoided(event),
+  );
+  return (
+    latest?.ordinal === cues.ordinal &&
+    !isRecent(latest.occurredAt.epochMs, nowMs, REFERENCE_WINDOW_MS)
+  );
 }
 
 function isRecent(spokenAtMs: number, nowMs: number, windowMs: number) {

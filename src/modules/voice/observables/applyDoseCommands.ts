@@ -11,6 +11,7 @@ import {
   FOLLOW_UP_WINDOW_MS,
   getRecentMentions,
   hasAmountField,
+  isLateTally,
   REFERENCE_WINDOW_MS,
 } from '../helpers/followUps';
 import {isEnergy} from '../helpers/matching/plausibility';
@@ -48,6 +49,9 @@ export function applyRecord(
   command: CommandOfKind<'record'>,
 ) {
   const {store, pending, spokenAtMs} = utterance;
+  if (isLateTally(command, store.log$.value.events, spokenAtMs)) {
+    return false;
+  }
   const content = applyPendingAmount(command, pending, spokenAtMs);
   if (hasAmountField(content)) {
     pending.dose = undefined;

@@ -60,6 +60,14 @@ const resolveBolus: AmbiguityRule = (term, index, terms) => {
   return isOfDrug ? retag(term, 'descriptor', 'bolus') : undefined;
 };
 
+/** A fluid that a drug is given in or through is no bolus. */
+const resolveCarrier: AmbiguityRule = (term, index, terms) =>
+  term.concept?.type === 'fluid' &&
+  findPrevious(terms, index, t => t.quantity || t.tags.of || isModifier(t))
+    ?.tags.routeMarker
+    ? retag(term, 'descriptor')
+    : undefined;
+
 function isRoute(terms: readonly Term[], index: number): boolean {
   const previous = terms[index - 1];
   const next = terms[index + 1];
@@ -115,6 +123,7 @@ export const CONCEPT_RULES = [
   resolveGerund,
   resolveEquipment,
   resolveBolus,
+  resolveCarrier,
   resolveRoute,
   resolveArtery,
 ];

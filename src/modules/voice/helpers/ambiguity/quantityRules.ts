@@ -49,5 +49,16 @@ const resolveGauge: AmbiguityRule = (term, index, terms) => {
   return isGauge ? {...retag(term), concept} : undefined;
 };
 
+/** "Shocked x3" counts. */
+const resolveMultiplier: AmbiguityRule = (term, index, terms) =>
+  term.quantity && !term.quantity.unit && terms[index - 1]?.tags.times
+    ? {...term, quantity: {...term.quantity, unit: 'count'}}
+    : undefined;
+
 /** For a term with a quantity. */
-export const QUANTITY_RULES = [resolveEnergy, resolveShockNumber, resolveGauge];
+export const QUANTITY_RULES = [
+  resolveEnergy,
+  resolveShockNumber,
+  resolveGauge,
+  resolveMultiplier,
+];

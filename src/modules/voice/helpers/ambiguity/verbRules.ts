@@ -11,8 +11,20 @@ import {
   isPlainFiller,
   isSeparator,
   isVerb,
+  MAX_DISTANCE,
 } from '../termQueries';
 import type {AmbiguityRule} from './ambiguityRule';
+
+/** The "in" of "amio 150 in 100 mL of saline" names the diluent. */
+const resolveDiluent: AmbiguityRule = (term, index, terms) => {
+  const isDiluent =
+    term.tags.in &&
+    (isDrug(terms[index - 1]) || isDrug(terms[index - 2])) &&
+    findPrevious(terms, index, t => isDrug(t) || t.tags.of)?.quantity &&
+    terms[index + 1]?.quantity &&
+    findNext(terms, index + 1, t => t.tags.of)?.concept?.type === 'fluid';
+  return isDiluent ? retag(term, 'routeMarker') : undefined;
+};
 
 /** "Epi is in" is a completion; "in two minutes" and "in the drawer" are not. */
 const resolveIn: AmbiguityRule = (term, index, terms) => {
@@ -43,6 +55,16 @@ const resolveIn: AmbiguityRule = (term, index, terms) => {
   return isElsewhere
     ? retag(term, 'readiness')
     : retag(term, 'in', 'trailing', 'completion', 'administer', 'place');
+};
+
+/** "Can you push epi, please" is an order in the form of a question. */
+const resolvePoliteOrder: AmbiguityRule = (term, index, terms) => {
+  const isOrder =
+    term.tags.modal &&
+    terms[index + 1]?.tags.you &&
+    findNext(terms, index + 1)?.tags.order &&
+    terms.slice(index, index + MAX_DISTANCE + 2).some(t => t.tags.courtesy);
+  return isOrder ? retag(term, 'opener') : undefined;
 };
 
 /** An auxiliary before its subject asks a question: "do we", "is the epi in". */
@@ -117,7 +139,9 @@ const resolveWeakVerb: AmbiguityRule = (term, index, terms) =>
 
 /** For words that can be a verb or a part of one. */
 export const VERB_RULES = [
+  resolveDiluent,
   resolveIn,
+  resolvePoliteOrder,
   resolveInversion,
   resolveFetch,
   resolveDrawingUp,

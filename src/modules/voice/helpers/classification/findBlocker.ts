@@ -79,7 +79,12 @@ function isPastState(clause: Clause): boolean {
     head.concept?.type !== 'rhythm' &&
     !hasTag(clause, 'unknown') &&
     isCompleted(clause);
-  return !isResult && !isPassive;
+  // "That was the fourth shock" names the one just given.
+  const isNumbered =
+    terms[pastIndex - 1]?.tags.pronoun &&
+    head.concept?.type === 'shock' &&
+    terms.some(term => term.ordinal);
+  return !isResult && !isPassive && !isNumbered;
 }
 
 /** "Sarah gave epi" reports; "security gave Narcan" tells what others did. */

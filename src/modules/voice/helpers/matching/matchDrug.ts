@@ -95,7 +95,8 @@ function isInfusion(statement: Statement, dose: Quantity | undefined): boolean {
   if (concept.isInfusion) {
     return isSustained || (!dose && !hasTag(statement, 'bolus'));
   }
-  return concept.isInfusible === true && isSustained && !dose;
+  const isBolusDose = dose && isPlausibleDose(concept.id, dose);
+  return concept.isInfusible === true && isSustained && !isBolusDose;
 }
 
 export function createDrugRecord(statement: Statement): RecordCommand {

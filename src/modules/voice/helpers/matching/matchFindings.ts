@@ -10,6 +10,7 @@ import type {Quantity} from '../lexicon/types';
 import {
   findNext,
   findPrevious,
+  hasDoseUnit,
   isModifier,
   isPlainFiller,
 } from '../termQueries';
@@ -50,6 +51,7 @@ function isStated(statement: Statement): boolean {
     before?.tags.present;
   return (
     !isDefinition &&
+    !hasDoseUnit(terms[headIndex + 1]?.quantity) &&
     (countUnknownWords(statement) === 0 ||
       (isPredicate === true && !terms[headIndex + 1]?.tags.equipment))
   );

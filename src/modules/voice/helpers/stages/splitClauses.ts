@@ -114,6 +114,16 @@ function opensClause(terms: readonly Term[], term: Term, index: number) {
   ) {
     return true;
   }
+  // "Don't restart, we have a pulse": "we" is no object.
+  if (
+    previous.tags.order &&
+    !previous.tags.auxiliary &&
+    term.tags.subject &&
+    !term.tags.pronoun &&
+    terms[index + 1]?.tags.auxiliary
+  ) {
+    return true;
+  }
   // In "no shocking" and "no pushing epi", the negation governs the verb.
   const isNegated =
     previous.tags.no &&

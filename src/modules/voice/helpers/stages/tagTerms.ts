@@ -9,7 +9,7 @@ const NAME: Meaning = {tags: createTags('unknown', 'name')};
 const NUMERAL_PATTERN = /^\.?\d/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 /** Recognizers write "one fifty" and "three sixty" as the times 1:50 and 3:60. */
-const DOSE_AS_TIME_PATTERN = /^[1-4]:\d[05]$/;
+const DOSE_AS_TIME_PATTERN = /^(1:(20|25|50|75)|2:50|3:(24|25|60))$/;
 
 function readNumeral(word: string): Meaning {
   if (word.includes(':')) {
