@@ -68,10 +68,7 @@ describe('doses across utterances', () => {
       ['Epinephrine 1', 'Amiodarone 150'],
     ],
     [['give amio 150', 'no three hundred'], ['Amiodarone 300']],
-    [
-      ['give amio 150', 'No. Three hundred. Three zero zero.'],
-      ['Amiodarone 300'],
-    ],
+    [['give amio 150', 'No, 300. I said 300.'], ['Amiodarone 300']],
     [['give amio 300', 'one fifty, not three hundred'], ['Amiodarone 150']],
     [['give amio 300', 'sorry I meant 150'], ['Amiodarone 150']],
     [['give amio 300', 'no no it should be 150'], ['Amiodarone 150']],

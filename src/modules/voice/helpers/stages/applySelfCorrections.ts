@@ -79,7 +79,7 @@ function correctQuantity(output: Term[], term: Term, object?: Term): boolean {
   return true;
 }
 
-/** "One fifty, not one twenty" and "not 150, 300" drop the negated number. */
+/** "300, not 150" and "not 150, 300" drop the negated number. */
 function dropNegatedQuantity(output: Term[], following?: Term): boolean {
   const negationIndex = output.length - 1;
   const negation = output[negationIndex];

@@ -64,7 +64,7 @@ function isElectrical({head}: Clause): boolean {
   return head?.concept?.type === 'shock' || head?.concept?.type === 'charge';
 }
 
-/** "Fifty of bicarb, drawing it up" and "the amio he got at home". */
+/** "Amio 300, drawing it up" and "the amio he got at home". */
 const isPredicate: Rule = (clause, fragment) => {
   const blocker = findWordBlocker(fragment);
   if (hasVerb(clause) || fragment.link === 'conjunction') {
