@@ -79,7 +79,7 @@ describe('iOS', () => {
     const appDelegate = readProjectFile('ios/Resuscribe/AppDelegate.swift');
 
     expect(appDelegate).toMatch(
-      /excludeStorageFromBackup\(\)\n.*startReactNative/s,
+      /excludeStorageFromBackup\(\)\n.*ExpoReactNativeFactory\(/s,
     );
     expect(appDelegate).toMatch(
       /documentsDirectory\.appending\(path: "mmkv".*isExcludedFromBackup = true/s,
