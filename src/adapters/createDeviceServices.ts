@@ -24,7 +24,10 @@ import {createSharing} from './createSharing';
 import {createSoundPlayer} from './createSoundPlayer';
 import type {DevicePlatform} from './DevicePlatform';
 import type {OnDeviceSpeechModule} from './speech/createSpeechModels';
-import {createSpeechRecognizer} from './speech/createSpeechRecognizer';
+import {
+  createSpeechRecognizer,
+  type CallStateModule,
+} from './speech/createSpeechRecognizer';
 import {systemClock as clock} from './systemClock';
 import {createDeviceWatchBridge} from './watch/createDeviceWatchBridge';
 
@@ -63,6 +66,7 @@ export function createDeviceServices(): Services {
       library: ExpoSpeechRecognitionModule,
       onDeviceSpeech:
         requireOptionalNativeModule<OnDeviceSpeechModule>('OnDeviceSpeech'),
+      callState: requireOptionalNativeModule<CallStateModule>('CallState'),
       clock,
       permissions,
       platform,

@@ -183,3 +183,44 @@ test('ends the session at a pause once the hypothesis is long', async () => {
   ]);
   expect(harness.library.abort).toHaveBeenCalledTimes(1);
 });
+
+describe('word times on iOS 18', () => {
+  async function startAfterUtterance(text) {
+    const harness = await startHarness(IOS_18);
+    harness.emitWords(text);
+    harness.emitTimedFinal(text, 100, 1200);
+    harness.clock.advance(180000);
+    return harness;
+  }
+
+  test.each([
+    ['epi is in', 'epi is in'],
+    ['epi', 'epi given'],
+    ['amiodarone 300 is in', 'amiodarone 150 is in'],
+  ])(
+    'after "%s", keeps "%s" that arrives in one partial result',
+    async (earlierText, laterText) => {
+      const harness = await startAfterUtterance(earlierText);
+      harness.emitPartial(laterText);
+      harness.emitTimedFinal(laterText, 181000, 182000);
+
+      expect(harness.getFinalTexts()).toEqual([earlierText, laterText]);
+    },
+  );
+
+  test('ignores a repeated final result of the same audio', async () => {
+    const harness = await startAfterUtterance('epi is in');
+    harness.emitTimedFinal('epi is in', 100, 1200);
+
+    expect(harness.getFinalTexts()).toEqual(['epi is in']);
+  });
+
+  test('ignores the late final result of an utterance that timed out', async () => {
+    const harness = await startAfterUtterance('epi is in');
+    harness.emitWords('shock delivered');
+    harness.clock.advance(4000);
+    harness.emitTimedFinal('shock delivered', 181000, 182000);
+
+    expect(harness.getFinalTexts()).toEqual(['epi is in', 'shock delivered']);
+  });
+});

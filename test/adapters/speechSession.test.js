@@ -202,3 +202,38 @@ describe('offline models', () => {
     });
   });
 });
+
+describe('a phone call on Android', () => {
+  test('ends the session as interrupted, after its pending utterance', async () => {
+    const harness = createSpeechHarness(ANDROID_14);
+    await harness.startSession();
+    harness.emitWords('epi given');
+    harness.callState.isInCall.mockReturnValue(true);
+    harness.clock.advance(1000);
+
+    expect(harness.events.slice(-2)).toMatchObject([
+      {type: 'final', text: 'epi given'},
+      {type: 'error', code: 'interrupted'},
+    ]);
+    expect(harness.library.abort).toHaveBeenCalledTimes(1);
+  });
+
+  test('prevents a session from starting', async () => {
+    const harness = createSpeechHarness(ANDROID_14);
+    harness.callState.isInCall.mockReturnValue(true);
+    await harness.requestStart();
+
+    expect(harness.events).toEqual([{type: 'error', code: 'interrupted'}]);
+    expect(harness.library.start).not.toHaveBeenCalled();
+  });
+
+  test('is not polled after the session stops', async () => {
+    const harness = createSpeechHarness(ANDROID_14);
+    await harness.startSession();
+    harness.recognizer.stop();
+    harness.callState.isInCall.mockClear();
+    harness.clock.advance(5000);
+
+    expect(harness.callState.isInCall).not.toHaveBeenCalled();
+  });
+});

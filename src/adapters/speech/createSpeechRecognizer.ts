@@ -15,12 +15,18 @@ import {createUtteranceSegmenter} from './createUtteranceSegmenter';
 import {getTerminalEvent} from './getTerminalEvent';
 
 const START_TIMEOUT_MS = 5000;
+const CALL_POLL_INTERVAL_MS = 1000;
 /** A cumulative iOS hypothesis costs more per result as it grows; a new session resets it. */
 const MAX_HYPOTHESIS_WORD_COUNT = 300;
 /** The library reports volume from -2 to 10, and values below 0 are inaudible. */
 const MAX_NATIVE_VOLUME = 10;
 
+/** The app's own Android module, in modules/call-state. */
+export type CallStateModule = {isInCall(): boolean};
+
 type Dependencies = SpeechModelDependencies & {
+  /** `null` on iOS, which reports a call as an error. */
+  callState: CallStateModule | null;
   clock: Clock;
   permissions: Permissions;
 };
@@ -29,13 +35,14 @@ type Session = {
   phase: 'checking' | 'starting' | 'capturing';
   isClosing: boolean;
   segmenter: ReturnType<typeof createUtteranceSegmenter>;
-  cancelStartTimer: CancelTimer;
+  /** Cancels the start timeout or, while capturing, the next poll of `callState`. */
+  cancelTimer: CancelTimer;
 };
 
 export function createSpeechRecognizer(
   dependencies: Dependencies,
 ): SpeechRecognizer {
-  const {library, platform, clock, permissions} = dependencies;
+  const {library, platform, callState, clock, permissions} = dependencies;
   const {isOnDevice, getModelStatus, downloadModel} =
     createSpeechModels(dependencies);
   const events$ = new Subject<SpeechEvent>();
@@ -56,7 +63,7 @@ export function createSpeechRecognizer(
       return;
     }
     session = undefined;
-    closingSession.cancelStartTimer();
+    closingSession.cancelTimer();
     if (shouldAbort && closingSession.phase !== 'checking') {
       library.abort();
     }
@@ -92,7 +99,21 @@ export function createSpeechRecognizer(
     if (statuses.includes('requestable') || statuses.includes('blocked')) {
       return 'permissionDenied';
     }
-    return (await isOnDevice(language)) ? undefined : 'onDeviceUnavailable';
+    if (!(await isOnDevice(language))) {
+      return 'onDeviceUnavailable';
+    }
+    return callState?.isInCall() ? 'interrupted' : undefined;
+  }
+
+  function pollCallState(capturingSession: Session) {
+    if (callState?.isInCall()) {
+      failSession('interrupted');
+    } else if (callState) {
+      capturingSession.cancelTimer = clock.startTimer(
+        CALL_POLL_INTERVAL_MS,
+        () => pollCallState(capturingSession),
+      );
+    }
   }
 
   async function openSession(language: string, biasPhrases: readonly string[]) {
@@ -104,7 +125,7 @@ export function createSpeechRecognizer(
         platform,
         emit: event => emitTranscriptEvent(newSession, event),
       }),
-      cancelStartTimer: clock.startTimer(START_TIMEOUT_MS, () =>
+      cancelTimer: clock.startTimer(START_TIMEOUT_MS, () =>
         failSession('recognizerFailed'),
       ),
     };
@@ -132,7 +153,8 @@ export function createSpeechRecognizer(
   library.addListener('audiostart', () => {
     if (session?.phase === 'starting') {
       session.phase = 'capturing';
-      session.cancelStartTimer();
+      session.cancelTimer();
+      pollCallState(session);
     } else if (session?.phase !== 'capturing') {
       // An earlier `abort` overtook the native start, which left the microphone on.
       library.abort();
@@ -145,13 +167,10 @@ export function createSpeechRecognizer(
     }
   });
   library.addListener('result', ({results, isFinal}) =>
-    getCapturingSession()?.segmenter.handleResult(
-      results[0]?.transcript ?? '',
-      isFinal,
-    ),
+    getCapturingSession()?.segmenter.handleResult(results[0], isFinal),
   );
   library.addListener('nomatch', () =>
-    getCapturingSession()?.segmenter.handleResult('', true),
+    getCapturingSession()?.segmenter.handleResult(undefined, true),
   );
   library.addListener('volumechange', ({value}) => {
     if (getCapturingSession()) {

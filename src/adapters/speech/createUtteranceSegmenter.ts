@@ -1,3 +1,4 @@
+import type {ExpoSpeechRecognitionResult} from 'expo-speech-recognition';
 import type {CancelTimer, Clock} from '@services/Clock';
 import type {SpeechEvent} from '@services/SpeechRecognizer';
 import type {DevicePlatform} from '../DevicePlatform';
@@ -41,6 +42,8 @@ export function createUtteranceSegmenter({
   let pendingText = '';
   let changedAtMs = 0;
   let wasLastResultFinal = false;
+  /** The end of the last final result in the audio stream, or 0 if words were emitted since. */
+  let lastFinalEndMs = 0;
   let cancelSilenceTimer: CancelTimer | undefined;
 
   function isNewSegment(words: string[], isFinal: boolean): boolean {
@@ -82,6 +85,7 @@ export function createUtteranceSegmenter({
     pendingText = '';
     if (text !== '') {
       emittedWords = hypothesisWords;
+      lastFinalEndMs = 0;
       emit({type: 'final', text, endedAtMs: changedAtMs});
     }
   }
@@ -97,7 +101,15 @@ export function createUtteranceSegmenter({
     }
   }
 
-  function handleFinalResult(words: string[]) {
+  function handleFinalResult(
+    words: string[],
+    wordTimes: ExpoSpeechRecognitionResult['segments'],
+  ) {
+    // Word times, which only final results have, identify a repetition that the text cannot.
+    const startMs = wordTimes[0]?.startTimeMillis ?? 0;
+    if (lastFinalEndMs > 0 && startMs >= lastFinalEndMs) {
+      emittedWords = [];
+    }
     // A final result lags the speech, so the time of the last partial result stands.
     if (pendingText === '') {
       changedAtMs = clock.getNowMs();
@@ -107,6 +119,7 @@ export function createUtteranceSegmenter({
       pendingText = updateHypothesis(words, true);
     }
     flushUtterance();
+    lastFinalEndMs = wordTimes.at(-1)?.endTimeMillis ?? 0;
     if (platform.os === 'android') {
       emittedWords = [];
     }
@@ -115,10 +128,13 @@ export function createUtteranceSegmenter({
   return {
     flushUtterance,
     getEmittedWordCount: () => emittedWords.length,
-    handleResult(transcript: string, isFinal: boolean) {
-      const words = transcript.split(/\s+/).filter(Boolean);
+    handleResult(
+      result: ExpoSpeechRecognitionResult | undefined,
+      isFinal: boolean,
+    ) {
+      const words = result?.transcript.split(/\s+/).filter(Boolean) ?? [];
       if (isFinal) {
-        handleFinalResult(words);
+        handleFinalResult(words, result?.segments ?? []);
       } else if (words.length > 0) {
         handlePartialResult(words);
       }

@@ -25,7 +25,9 @@ export function createSpeechHarness(
     })),
     androidTriggerOfflineModelDownload: jest.fn(async () => ({})),
   };
+  const callState = {isInCall: jest.fn(() => false)};
   const recognizer = createSpeechRecognizer({
+    callState: platform.os === 'android' ? callState : null,
     library,
     clock,
     platform,
@@ -37,10 +39,10 @@ export function createSpeechHarness(
   recognizer.events$.subscribe(event => events.push(event));
 
   const emitNative = (name, payload) => emitter.emit(name, payload);
-  const emitResult = (transcript, isFinal) =>
+  const emitResult = (transcript, isFinal, segments = []) =>
     emitNative('result', {
       isFinal,
-      results: transcript === '' ? [] : [{transcript}],
+      results: transcript === '' ? [] : [{transcript, segments}],
     });
 
   async function requestStart(biasPhrases = []) {
@@ -55,6 +57,7 @@ export function createSpeechHarness(
   }
 
   return {
+    callState,
     clock,
     events,
     library,
@@ -64,6 +67,8 @@ export function createSpeechHarness(
     requestStart,
     emitPartial: transcript => emitResult(transcript, false),
     emitFinal: transcript => emitResult(transcript, true),
+    emitTimedFinal: (transcript, startTimeMillis, endTimeMillis) =>
+      emitResult(transcript, true, [{startTimeMillis, endTimeMillis}]),
     emitErrorSequence(error, code) {
       emitNative('error', {error, code, message: ''});
       emitNative('audioend');
