@@ -4,9 +4,9 @@ import {HOUR_MS, MINUTE_MS} from '@helpers/timeUnits';
 import {createEmptyPlan} from '@modules/crrt/helpers/planTransitions';
 import type {FakeClock} from '../fakes/createFakeClock';
 
-/** Writes a CRRT plan and reminders for the selected bed. */
+/** Writes a CRRT plan, its bags and reminders for the selected bed. */
 export function writeSampleCrrt(
-  {bedStore, crrtStore, reminderStore}: Stores,
+  {bagStore, bedStore, crrtStore, reminderStore}: Stores,
   clock: FakeClock,
 ) {
   const bedId = bedStore.selectedBed$.value.id;
@@ -48,6 +48,21 @@ export function writeSampleCrrt(
       },
     ],
   });
+
+  const addBag = (name: string, rateMlH: number, isEffluent: boolean) =>
+    bagStore.addBag({
+      bedId,
+      kind: 'crrt',
+      name,
+      rateMlH,
+      isEffluent,
+      volumeMl: 5000,
+      concentration: null,
+      doseUnit: null,
+      hungAt: getTime(-90),
+    });
+  addBag('Effluent', 1600, true);
+  addBag('Dialysate', 1000, false);
 
   const addReminder = (
     title: string,

@@ -64,23 +64,39 @@ test('a half-typed value is never stored', async () => {
   expectPull('100');
 });
 
-test('unsaved text survives changes of tab', async () => {
-  await launchWithPlan();
-  await typeText('Urine', '70');
-  for (const tabName of ['Reminders', 'CRRT', 'Drips', 'CRRT']) {
-    await tapControl(tabName, 'tab');
+describe('with two beds', () => {
+  async function switchBed(label) {
+    await tapControl(/switch bed/);
+    await tapControl(label, 'radio');
   }
-  expectPull('80');
-  expect(screen.getByText('Not saved yet')).toBeVisible();
-});
 
-test('discarded text does not return after a change of tab', async () => {
-  await launchWithPlan();
-  await typeText('Urine', '70');
-  await tapControl('Discard changes');
-  await tapControl('Reminders', 'tab');
-  await tapControl('CRRT', 'tab');
-  expectPull('100');
+  beforeEach(async () => {
+    await launchCriticalCare('CRRT', ({bedStore, crrtStore}) => {
+      bedStore.addBed({label: 'Bed 7', weightKg: null});
+      crrtStore.savePlan(createPlan());
+    });
+    await typeText('Urine', '70');
+  });
+
+  test('no input carries over to the other bed', async () => {
+    await switchBed('Bed 7');
+    expect(screen.getByLabelText('Urine')).toHaveDisplayValue('');
+    expectNoPull();
+  });
+
+  test('unsaved text returns with its bed', async () => {
+    await switchBed('Bed 7');
+    await switchBed('Bed 1');
+    expectPull('80');
+    expect(screen.getByText('Not saved yet')).toBeVisible();
+  });
+
+  test('discarded text does not return', async () => {
+    await tapControl('Discard changes');
+    await switchBed('Bed 7');
+    await switchBed('Bed 1');
+    expectPull('100');
+  });
 });
 
 test.each([

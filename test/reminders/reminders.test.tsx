@@ -108,6 +108,18 @@ test('a done reminder has no notification until it is reopened', async () => {
   expect(getPendingTimesMs()).toEqual([DUE_MS]);
 });
 
+test('clearing removes the done reminders only', async () => {
+  await launchCriticalCare('Reminders', ({reminderStore}) => {
+    reminderStore.addReminder('initial', {...createContent(), title: 'ABG'});
+    reminderStore.completeReminder(
+      reminderStore.addReminder('initial', createContent()),
+    );
+  });
+  await tapControl('Clear done reminders');
+  expect(screen.queryByText('Turn')).toBeNull();
+  expect(screen.getByText('ABG')).toBeVisible();
+});
+
 test('a snoozed reminder sounds again after 10 min', async () => {
   const {outputs} = await launchWithReminder();
   await advanceClock(HOUR_MS);

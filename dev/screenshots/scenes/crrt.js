@@ -29,6 +29,12 @@ module.exports = async phone => {
   await typeText('Hours remaining', '20');
   await typeText('Urine', '150');
   await captureState('below-goal');
+  await typeText('Maintenance IV', '200');
+  await tapControl('Save plan');
+  await phone.advanceClock(60 * MINUTE_MS);
+  await scrollToText('Goal net balance');
+  await dismissBanners();
+  await captureState('stale');
 
   await phone.loadSampleData();
   await openCrrt();
@@ -38,6 +44,8 @@ module.exports = async phone => {
   await captureState('in-and-out');
   await scrollToText('Scheduled');
   await captureState('scheduled');
+  await scrollToText('Add bag');
+  await captureState('bags');
   await scrollToText('How it adds up');
   await captureState('breakdown');
 
@@ -62,7 +70,7 @@ module.exports = async phone => {
   await captureState('stale-alert');
   await dismissBanners();
   await scrollToText('Goal net balance');
-  await captureState('stale');
+  await captureState('drips-changed');
   await tapControl('Update balance');
   await captureState('balance-sheet');
   await tapControl('Close');

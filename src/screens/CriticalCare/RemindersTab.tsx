@@ -19,7 +19,7 @@ export function RemindersTab({bed}: {bed: Bed}) {
   const reminders = useBedReminders(bed.id);
   const actions = useReminderActions();
   const {openSheet} = useSheet();
-  const firstDoneReminder = reminders.find(reminder => reminder.done);
+  const doneReminders = reminders.filter(reminder => reminder.done);
 
   function openReminder(reminder?: Reminder) {
     openSheet(<ReminderSheet bed={bed} reminder={reminder} />);
@@ -39,14 +39,18 @@ export function RemindersTab({bed}: {bed: Bed}) {
         }
         renderItem={({item}) => (
           <>
-            {item === firstDoneReminder && (
-              <Typography
-                role="heading"
-                variant="labelLarge"
-                color="muted"
-                className="py-2">
-                {messages.common.done}
-              </Typography>
+            {item === doneReminders[0] && (
+              <View className="flex-row items-center justify-between">
+                <Typography role="heading" variant="labelLarge" color="muted">
+                  {messages.common.done}
+                </Typography>
+                <ActionButton
+                  variant="text"
+                  label={text.clear}
+                  aria-label={text.clearDone}
+                  onPress={() => actions.clearReminders(doneReminders)}
+                />
+              </View>
             )}
             <ReminderCard
               reminder={item}

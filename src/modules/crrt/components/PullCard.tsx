@@ -13,7 +13,7 @@ import {usePlanPreview} from '../hooks/usePlanPreview';
 import {PullCardActions} from './PullCardActions';
 import {PullWarning} from './PullWarning';
 
-/** The card is pinned, so it must leave room for the fields. */
+/** The card is pinned, so it must leave room for the fields. Its large value does not scale. */
 const MAX_FONT_SCALE = 1.3;
 
 const TONE_STYLES = {
@@ -75,6 +75,7 @@ export function PullCard({editor}: {editor: PlanEditor}) {
               className="flex-1">
               <Typography
                 variant={getValueVariant(hasPull, isCompact, editor.isDirty)}
+                maxFontSizeMultiplier={1}
                 color={color}
                 isTabular>
                 {pull ?? title}

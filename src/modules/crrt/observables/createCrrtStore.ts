@@ -31,7 +31,7 @@ export function createCrrtStore({
     'crrtPlans',
     crrtPlanSchema,
   );
-  /** Unsaved form text by bed id. It outlives a change of tab or bed, and is never stored. */
+  /** Unsaved form text by bed id. It outlives a change of bed, and is never stored. */
   const drafts = new Map<string, PlanFormValues>();
 
   items$.value.forEach(plan => bedStore.recoverBed(plan.id));

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {useShowToast} from '@components/ToastProvider';
 import {formatDueTime} from '@helpers/formatDueTime';
-import {formatMessage} from '@helpers/formatMessage';
+import {formatCount, formatMessage} from '@helpers/formatMessage';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
 import type {Reminder} from '../types';
@@ -19,12 +19,12 @@ export function useReminderActions() {
   const {clock, haptics} = useServices();
   const lastTapMsRef = useRef(-Infinity);
 
-  function offerUndo(message: string, previous: Reminder) {
+  function offerUndo(message: string, ...previous: Reminder[]) {
     showToast({
       message,
       action: {
         label: messages.common.undo,
-        onPress: () => store.restoreReminder(previous),
+        onPress: () => previous.forEach(store.restoreReminder),
       },
     });
   }
@@ -58,6 +58,14 @@ export function useReminderActions() {
     }),
 
     snoozeReminder: ignoreDoubleTap(store.snoozeReminder),
+
+    clearReminders(reminders: readonly Reminder[]) {
+      reminders.forEach(reminder => store.removeReminder(reminder.id));
+      offerUndo(
+        formatCount(messages.reminders.clearedToast, reminders.length),
+        ...reminders,
+      );
+    },
 
     deleteReminder(reminder: Reminder) {
       store.removeReminder(reminder.id);
