@@ -1,20 +1,20 @@
 import {Children, type ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {FieldRow} from '@components/form/FieldRow';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+const COLUMN_COUNT = 2;
 
-/** Lays fields out in two columns, or in one at large text sizes. */
+/** Any number of fields, two to a row. */
 export function FieldGrid({children}: {children: ReactNode}) {
-  const {fontScale} = useWindowDimensions();
-  const widthClassName =
-    fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'w-1/2';
+  const fields = Children.toArray(children);
+  const rowCount = Math.ceil(fields.length / COLUMN_COUNT);
   return (
-    <View className="-m-1 flex-row flex-wrap">
-      {Children.map(
-        children,
-        child =>
-          child && <View className={`p-1 ${widthClassName}`}>{child}</View>,
-      )}
+    <View className="gap-2">
+      {Array.from({length: rowCount}, (_, index) => (
+        <FieldRow key={index}>
+          {fields.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT)}
+        </FieldRow>
+      ))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {Divider} from 'react-native-paper';
+import {FieldRow} from '@components/form/FieldRow';
 import {NumberField} from '@components/form/NumberField';
 import {FormSheet} from '@components/sheet/FormSheet';
 import {formatMessage} from '@helpers/formatMessage';
@@ -10,7 +11,6 @@ import type {Bed} from '@modules/beds/types';
 import {createGoalValues, nextWindowFormSchema} from '../helpers/formSchemas';
 import {applyNextWindow, getGivenVolumeIds} from '../helpers/planTransitions';
 import type {ActivePlan} from '../types';
-import {FieldGrid} from './FieldGrid';
 import {IncludedVolumesField} from './IncludedVolumesField';
 import {Caption} from './PlanPanel';
 import {BalanceFields, GoalFields} from './SignedFields';
@@ -43,7 +43,7 @@ export function NextWindowSheet({bed, plan, onSave}: Props) {
         onSave(applyNextWindow(plan, nextWindow, clock.getNowMs()))
       }>
       <GoalFields />
-      <FieldGrid>
+      <FieldRow>
         <NumberField
           control={form.control}
           name="windowHours"
@@ -56,7 +56,7 @@ export function NextWindowSheet({bed, plan, onSave}: Props) {
           label={fields.downtime}
           unit="min"
         />
-      </FieldGrid>
+      </FieldRow>
       <Divider />
       <BalanceFields label={text.balanceField} />
       <Caption>{text.balanceHint}</Caption>

@@ -42,13 +42,7 @@ export function GoalFields() {
 }
 
 /** The `balance` of the enclosing FormProvider. */
-export function BalanceFields({
-  label,
-  autoFocus,
-}: {
-  label: string;
-  autoFocus?: boolean;
-}) {
+export function BalanceFields({label}: {label: string}) {
   const {control} = useFormContext<{balance: BalanceValues}>();
   return (
     <View className="gap-2">
@@ -64,7 +58,6 @@ export function BalanceFields({
         name="balance.amount"
         label={label}
         unit="mL"
-        autoFocus={autoFocus}
       />
     </View>
   );
