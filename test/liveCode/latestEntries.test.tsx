@@ -133,3 +133,11 @@ test('closing a typed note asks first', async () => {
   await tapControl('Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('"Full log" opens the log of the running code, and Back returns', async () => {
+  await startCode();
+  await tapControl('Full log');
+  expect(screen.getByText('Add past event')).toBeOnTheScreen();
+  await tapControl('Back');
+  expect(getControl('End Code')).toBeOnTheScreen();
+});

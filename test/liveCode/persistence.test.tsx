@@ -111,6 +111,7 @@ test('End Code stores the chosen outcome and replaces Live Code', async () => {
   await tapControl('Death', 'radio');
   await tapControl('End and review');
   expect(readStoredLog(services).code.outcome).toBe('death');
+  expect(screen.getByText('Share summary')).toBeOnTheScreen();
   expect(
     screen.queryByText('End Code', {includeHiddenElements: true}),
   ).toBeNull();

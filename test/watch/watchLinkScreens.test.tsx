@@ -48,3 +48,11 @@ test('Pulse Check on the watch opens the rhythm cards', async () => {
   await sendTap(await startCodeWithWatch(), 'pulseCheck');
   expect(screen.getByRole('button', {name: /Asystole/})).toBeOnTheScreen();
 });
+
+test('Shock on the watch closes the rhythm cards', async () => {
+  const services = await startCodeWithWatch();
+  await tapControl('Pulse Check');
+  await sendTap(services, 'shock');
+  expect(screen.queryByRole('button', {name: /Asystole/})).toBeNull();
+  expect(screen.getByText('Cycle 2')).toBeOnTheScreen();
+});

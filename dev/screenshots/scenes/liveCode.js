@@ -60,4 +60,10 @@ module.exports = async phone => {
   await tapControl('Pulse Check');
   await tapControl('VT');
   await captureState('vtPulse');
+  await tapControl('No pulse');
+  await tapControl('Shock delivered');
+  await phone.waitForText('Cycle 3');
+
+  await advanceClock(3_900_000);
+  await captureState('overOneHour');
 };

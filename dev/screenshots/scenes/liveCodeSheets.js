@@ -1,5 +1,6 @@
 module.exports = async phone => {
-  const {captureState, tapControl} = phone;
+  const {tapControl} = phone;
+  const captureState = name => phone.captureState(name, {maxTextScale: 1.3});
 
   /** Taps each of `names`, captures the sheet and closes it. */
   async function captureSheet(stateName, ...names) {

@@ -5,14 +5,14 @@ import {Badge} from '@components/Badge';
 import {Panel} from '@components/Panel';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
-import {formatCount, formatMessage} from '@helpers/formatMessage';
+import {formatCount} from '@helpers/formatMessage';
 import {formatClockTime, formatDay} from '@helpers/formatTimestamp';
 import type {Timestamp} from '@helpers/timestamp';
 import {MINUTE_MS} from '@helpers/timeUnits';
 import {useNowMs} from '@hooks/useNowMs';
 import {messages} from '@locales/messages';
+import {formatCodeDuration} from '@modules/codes/components/formatCodeDuration';
 import {getOutcomeLabel} from '@modules/codes/helpers/describeEvent';
-import {getElapsedMs} from '@modules/codes/helpers/timers';
 import {useCodeCounts} from '@modules/codes/hooks/useCodeCounts';
 import type {Code, Outcome} from '@modules/codes/types';
 import {DeleteCodeButton} from './DeleteCodeButton';
@@ -35,15 +35,6 @@ type Props = {
   onOpen: (code: Code) => void;
   onDelete: (code: Code) => void;
 };
-
-function describeDuration({startedAt, endedAt}: Props['code']): string {
-  const durationMs = getElapsedMs(startedAt.epochMs, endedAt.epochMs);
-  return durationMs < MINUTE_MS
-    ? text.underOneMinute
-    : formatMessage(text.minutes, {
-        minutes: Math.round(durationMs / MINUTE_MS),
-      });
-}
 
 function DayHeading({timestamp}: {timestamp: Timestamp}) {
   const nowMs = useNowMs(MINUTE_MS);
@@ -83,7 +74,10 @@ export const EndedCodeRow = memo(function EndedCodeRowView({
             />
           </View>
           <Typography variant="bodyMedium" color="muted">
-            {[describeDuration(code), ...describeCounts(counts)].join(' · ')}
+            {[
+              formatCodeDuration(code.startedAt, code.endedAt.epochMs),
+              ...describeCounts(counts),
+            ].join(' · ')}
           </Typography>
           {reviewCount > 0 && (
             <Typography variant="labelLarge" color="warning">

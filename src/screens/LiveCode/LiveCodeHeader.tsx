@@ -6,6 +6,8 @@ import {Glyph} from '@components/Glyph';
 import {GlyphButton} from '@components/GlyphButton';
 import {Touchable} from '@components/Touchable';
 import {formatOffset} from '@helpers/formatDuration';
+import {HOUR_MS} from '@helpers/timeUnits';
+import {useNowMs} from '@hooks/useNowMs';
 import {useSubjectSelector} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {ElapsedTime} from '@modules/codes/components/live/ElapsedTime';
@@ -17,6 +19,11 @@ import {WatchLinkIndicator} from '@modules/watch/components/WatchLinkIndicator';
 
 const text = messages.liveCode;
 
+const CLOCK_VARIANTS = {
+  compact: {withoutHours: 'displaySmall', withHours: 'headlineSmall'},
+  regular: {withoutHours: 'displayMedium', withHours: 'headlineLarge'},
+} as const;
+
 type Props = {store: CodeLogStore; onBack: () => void; onEndCode: () => void};
 
 export function LiveCodeHeader({store, onBack, onEndCode}: Props) {
@@ -26,6 +33,8 @@ export function LiveCodeHeader({store, onBack, onEndCode}: Props) {
     store.log$,
     log => log.code.startedAt.epochMs,
   );
+  const hasHours = useNowMs(HOUR_MS, startedAtMs) - startedAtMs >= HOUR_MS;
+  const variants = CLOCK_VARIANTS[isCompact ? 'compact' : 'regular'];
 
   return (
     <View className={`flex-row items-center ${isCompact ? 'h-12' : 'h-14'}`}>
@@ -42,7 +51,7 @@ export function LiveCodeHeader({store, onBack, onEndCode}: Props) {
         <ElapsedTime
           sinceMs={startedAtMs}
           formatElapsed={formatOffset}
-          variant={isCompact ? 'displaySmall' : 'displayMedium'}
+          variant={hasHours ? variants.withHours : variants.withoutHours}
           maxFontSizeMultiplier={1}
           numberOfLines={1}
           adjustsFontSizeToFit

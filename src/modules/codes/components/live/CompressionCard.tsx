@@ -61,7 +61,6 @@ export function CompressionCard({store, onCheckPulse}: Props) {
         progress={{fraction: timer.pausedMs / LONG_PAUSE_MS, tone}}
         detail={timer.isLongPause ? text.longPause : text.shortPause}
         action={{
-          icon: Play,
           label: text.resume,
           caption: text.resume,
           onPress: createRecorder('start'),

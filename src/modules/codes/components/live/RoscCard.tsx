@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import {formatDuration} from '@helpers/formatDuration';
 import {SECOND_MS} from '@helpers/timeUnits';
 import {useNowMs} from '@hooks/useNowMs';
@@ -23,7 +22,6 @@ export function RoscCard({store, sinceMs}: Props) {
       time={formatDuration(getElapsedMs(sinceMs, nowMs))}
       detail={text.compressionsPaused}
       action={{
-        icon: Plus,
         label: text.addRhythm,
         caption: text.rhythm,
         onPress: () => openSheet(<PostRoscSheet store={store} />),

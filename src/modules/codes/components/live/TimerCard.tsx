@@ -3,20 +3,21 @@ import {Glyph, type IconComponent} from '@components/Glyph';
 import {ProgressTrack} from '@components/ProgressTrack';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import {useColors} from '@hooks/useColors';
 import {messages} from '@locales/messages';
 import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
 import {useIsCompact} from './useIsCompact';
 
-export type TimerAction = {
+type TimerAction = {
   icon?: IconComponent;
   /** The accessibility label of the card. */
   label: string;
-  /** Shown beside the icon, or instead of it on a compact screen. */
+  /** Shown as a pill. */
   caption?: string;
   onPress: () => void;
 };
 
-export type TimerCardProps = {
+type Props = {
   title: string;
   /** Null for a timer that has not started. */
   time: string | null;
@@ -36,13 +37,14 @@ export function TimerCard({
   tone,
   progress,
   action,
-}: TimerCardProps) {
+}: Props) {
   const isCompact = useIsCompact();
+  const colors = useColors();
+  const hasHours = (time?.length ?? 0) > '+00:00'.length;
   const className = `flex-1 rounded-card px-3 ${
     isCompact ? 'py-1.5' : 'py-3'
   } ${tone ? TINT_CLASS_NAMES[tone] : 'bg-surface'}`;
   const color = tone ?? 'muted';
-  const icon = isCompact && action?.caption ? undefined : action?.icon;
 
   const content = (
     <>
@@ -55,11 +57,15 @@ export function TimerCard({
           className="flex-1">
           {title}
         </Typography>
-        {icon && <Glyph icon={icon} color={color} size={16} />}
+        {action?.icon && <Glyph icon={action.icon} color={color} size={16} />}
         {action?.caption !== undefined && (
-          <Typography variant="labelMedium" color={color}>
-            {action.caption}
-          </Typography>
+          <View
+            className="-my-0.5 -mr-1 rounded-sheet px-2 py-0.5"
+            style={{backgroundColor: colors[color]}}>
+            <Typography variant="labelMedium" color="inverse">
+              {action.caption}
+            </Typography>
+          </View>
         )}
       </View>
       <Typography
@@ -68,7 +74,10 @@ export function TimerCard({
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={isCompact ? styles.compactTime : styles.regularTime}>
+        style={[
+          isCompact ? styles.compactTime : styles.regularTime,
+          hasHours && styles.longTime,
+        ]}>
         {time ?? messages.liveCode.noTime}
       </Typography>
       <View className={`h-1.5 ${isCompact ? 'mb-1' : 'mb-2'}`}>
@@ -103,4 +112,5 @@ export function TimerCard({
 const styles = StyleSheet.create({
   compactTime: {lineHeight: 38},
   regularTime: {fontSize: 40, lineHeight: 52},
+  longTime: {fontSize: 23},
 });

@@ -1,13 +1,19 @@
 import {useCallback, type ReactElement} from 'react';
 import {useSheet} from '@components/sheet/useSheet';
+import {MaxFontScaleContext} from '@components/Typography';
 import {DoubleTapGuard} from './DoubleTapGuard';
+import {CODE_SCREEN_FONT_SCALE} from './useIsCompact';
 
-/** `openSheet` for a sheet that opens under the finger and can chart something. */
+/** `openSheet` for the code screens, whose sheets open under the finger and share their text scale. */
 export function useOpenGuardedSheet() {
   const {openSheet} = useSheet();
   return useCallback(
     (content: ReactElement) =>
-      openSheet(<DoubleTapGuard className="shrink">{content}</DoubleTapGuard>),
+      openSheet(
+        <MaxFontScaleContext value={CODE_SCREEN_FONT_SCALE}>
+          <DoubleTapGuard className="shrink">{content}</DoubleTapGuard>
+        </MaxFontScaleContext>,
+      ),
     [openSheet],
   );
 }
