@@ -18,7 +18,10 @@ import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {Rhythm} from '@modules/catalog/types';
 
 /** An action, and its offset in seconds from the start of the code. */
-export type Step = [offsetSeconds: number, run: (store: CodeLogStore) => void];
+export type Step = [
+  offsetSeconds: number,
+  runStep: (store: CodeLogStore) => void,
+];
 
 function tapEvent(offsetSeconds: number, content: EventContent): Step {
   return [offsetSeconds, store => store.recordEvent({content, source: 'tap'})];
@@ -48,17 +51,17 @@ function checkPulse(offsetSeconds: number, rhythm: Rhythm, energyJ?: number) {
     : [...steps, tapEvent(offsetSeconds + 9, createShockContent(energyJ))];
 }
 
-/** Applies `correct` to the latest entry. */
+/** Applies `applyCorrection` to the latest entry. */
 function correctLatestEntry(
   offsetSeconds: number,
-  correct: (store: CodeLogStore, eventId: string) => void,
+  applyCorrection: (store: CodeLogStore, eventId: string) => void,
 ): Step {
   return [
     offsetSeconds,
     store => {
       const {latestEntry} = store.log$.value.state;
       if (latestEntry) {
-        correct(store, latestEntry.id);
+        applyCorrection(store, latestEntry.id);
       }
     },
   ];

@@ -29,9 +29,9 @@ export function writeSampleCodes({codeStore}: Stores, clock: FakeClock) {
     const store = codeStore.startCode();
     [...steps]
       .sort(([first], [second]) => first - second)
-      .forEach(([offsetSeconds, run]) => {
+      .forEach(([offsetSeconds, runStep]) => {
         clock.setTime(startedAtMs + offsetSeconds * SECOND_MS);
-        run(store);
+        runStep(store);
       });
     clock.setTime(startedAtMs + durationMin * MINUTE_MS);
     store.endCode(outcome);

@@ -1,19 +1,25 @@
-import * as typographyModule from '@components/Typography';
+import {Typography} from '@components/Typography';
 import {longPressControl} from '../support/appDriver';
 import {advanceSeconds, startCode} from './liveCodeDriver';
 
-afterEach(() => jest.restoreAllMocks());
+// The wrapper is not memoized, so it is called whenever its parent renders.
+jest.mock('@components/Typography', () => {
+  const actualModule = jest.requireActual('@components/Typography');
+  return {
+    ...actualModule,
+    Typography: jest.fn(props => <actualModule.Typography {...props} />),
+  };
+});
 
 /** Starts a code, and returns a function that lists the texts that an action re-renders. */
 async function startObservedCode() {
-  const typographySpy = jest.spyOn(typographyModule, 'Typography');
   await startCode();
   await longPressControl('Epi');
   await longPressControl('Calcium');
   return async runStep => {
-    typographySpy.mockClear();
+    Typography.mockClear();
     await runStep();
-    return new Set(typographySpy.mock.calls.map(([{children}]) => children));
+    return new Set(Typography.mock.calls.map(([{children}]) => children));
   };
 }
 

@@ -15,7 +15,7 @@ import type {CodeLogStore} from '../../observables/createCodeLogStore';
 const text = messages.liveCode.causes;
 
 const CAUSES = INTERVENTIONS.reversibleCause;
-const STATUS_CHOICES = Object.values(text.statuses).map(label => ({
+const STATUS_CHOICES = text.statuses.map(label => ({
   value: label,
   label,
 }));
