@@ -1,3 +1,4 @@
+import {Dimensions} from 'react-native';
 import {SECOND_MS} from '@helpers/timeUnits';
 import type {PermissionName, PermissionStatus} from '@services/Permissions';
 import {writeSampleData} from '../sampleData/writeSampleData';
@@ -39,6 +40,12 @@ export function createDevControls(
       appLifecycle.isForeground$.next(false);
       permissions.statuses[name] = status;
       appLifecycle.isForeground$.next(true);
+    },
+
+    /** Sets the text scale that layouts read. react-native-web has no way to report one. */
+    setFontScale(fontScale: number) {
+      Dimensions.get('window').fontScale = fontScale;
+      relaunchApp();
     },
 
     setWritesFailing(areWritesFailing: boolean) {

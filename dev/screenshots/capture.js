@@ -29,12 +29,14 @@ async function captureScene(browser, url, sceneName, size) {
     scale: Number(options['pixel-scale']),
   });
 
-  async function captureState(stateName, {maxTextScale = 2} = {}) {
+  await phone.callControl('setFontScale', textScale);
+
+  async function captureState(stateName) {
     const name = `${sceneName}-${stateName}-${size}`;
     for (const theme of options.theme) {
       await phone.page.emulateMedia({colorScheme: theme});
       await phone.page.waitForTimeout(SETTLE_DURATION_MS);
-      await phone.page.evaluate(scaleText, Math.min(textScale, maxTextScale));
+      await phone.page.evaluate(scaleText, textScale);
       await phone.page.screenshot({
         path: path.join(options.output, `${name}-${theme}.png`),
       });

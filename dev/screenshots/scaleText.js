@@ -1,5 +1,20 @@
 /** Runs in the page. Imitates the system text size, which react-native-web ignores. */
 function scaleText(scale) {
+  // The limit is a prop that never reaches the DOM, so it is read from the React fiber.
+  function findMaxScale(element) {
+    const fiberKey = Object.keys(element).find(key =>
+      key.startsWith('__reactFiber'),
+    );
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const {allowFontScaling, maxFontSizeMultiplier} =
+        fiber.memoizedProps ?? {};
+      if (allowFontScaling === false || maxFontSizeMultiplier) {
+        return maxFontSizeMultiplier ?? 1;
+      }
+    }
+    return Infinity;
+  }
+
   const elements = [
     ...document.querySelectorAll(
       '[dir="auto"], [dir="auto"] span, input, textarea',
@@ -7,8 +22,7 @@ function scaleText(scale) {
   ];
   for (const element of elements) {
     if (element.dataset.unscaledStyle !== undefined) {
-      const {fontSize, lineHeight} = JSON.parse(element.dataset.unscaledStyle);
-      Object.assign(element.style, {fontSize, lineHeight});
+      Object.assign(element.style, JSON.parse(element.dataset.unscaledStyle));
       delete element.dataset.unscaledStyle;
     }
   }
@@ -20,10 +34,7 @@ function scaleText(scale) {
     return {fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight)};
   });
   elements.forEach((element, index) => {
-    // Headings and tabs stop at 130% on the phone, through maxFontSizeMultiplier.
-    const elementScale = element.closest('[role="tab"], [role="heading"]')
-      ? Math.min(scale, 1.3)
-      : scale;
+    const elementScale = Math.min(scale, findMaxScale(element));
     const {fontSize, lineHeight} = element.style;
     element.dataset.unscaledStyle = JSON.stringify({fontSize, lineHeight});
     element.style.fontSize = `${

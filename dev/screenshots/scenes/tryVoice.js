@@ -1,18 +1,17 @@
 module.exports = async phone => {
   const {captureState, page} = phone;
-  const options = {maxTextScale: 1.3};
 
   await phone.skipOnboarding();
   await phone.openTab('Settings');
   await phone.tapControl(/^Try voice/);
-  await captureState('listening', options);
+  await captureState('listening');
   await phone.speakPhrase(
     'okay shark delivered at two hundred back on the chest and give happy',
   );
-  await captureState('result', options);
+  await captureState('result');
 
   await phone.callControl('setPermission', 'microphone', 'blocked');
-  await captureState('denied', options);
+  await captureState('denied');
   await page.getByText('Fix').click();
   await captureState('remedy');
 };
