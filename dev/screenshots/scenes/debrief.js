@@ -1,6 +1,4 @@
 const MINUTE_MS = 60_000;
-/** The controls around the preview stop at 130%. */
-const SHARE_OPTIONS = {maxTextScale: 1.3};
 const LONG_CODE_CYCLE_COUNT = 80;
 
 /** Speaks about three hours of VF cycles into the active code. */
@@ -34,20 +32,20 @@ module.exports = async phone => {
   await captureState('totals');
 
   await tapControl('Share summary');
-  await captureState('shareText', SHARE_OPTIONS);
+  await captureState('shareText');
   await phone.openTab('PDF');
-  await captureState('sharePdf', SHARE_OPTIONS);
+  await captureState('sharePdf');
   await scrollToText('Totals');
-  await captureState('sharePdfEvents', SHARE_OPTIONS);
+  await captureState('sharePdfEvents');
   await phone.openTab('CSV');
   await page.getByRole('switch').last().click();
-  await captureState('shareCsv', SHARE_OPTIONS);
+  await captureState('shareCsv');
   await page.evaluate(() => {
     globalThis.devControls.services.sharing.shareCsv = () =>
       Promise.reject(new Error('storage is full'));
   });
   await tapControl('Share CSV');
-  await captureState('shareFailed', SHARE_OPTIONS);
+  await captureState('shareFailed');
   await tapControl('Back');
   await tapControl('Back');
 
@@ -55,7 +53,7 @@ module.exports = async phone => {
   await phone.openTab('Debrief');
   await captureState('asystole');
   await tapControl('Share summary');
-  await captureState('shareChecked', SHARE_OPTIONS);
+  await captureState('shareChecked');
   await tapControl('Back');
   await tapControl('Back');
 

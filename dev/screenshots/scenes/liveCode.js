@@ -1,6 +1,5 @@
 module.exports = async phone => {
-  const {advanceClock, speakPhrase, tapControl} = phone;
-  const captureState = name => phone.captureState(name, {maxTextScale: 1.3});
+  const {advanceClock, captureState, speakPhrase, tapControl} = phone;
 
   await phone.skipOnboarding();
   await tapControl('Start Code');

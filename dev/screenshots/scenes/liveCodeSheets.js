@@ -1,6 +1,5 @@
 module.exports = async phone => {
-  const {tapControl} = phone;
-  const captureState = name => phone.captureState(name, {maxTextScale: 1.3});
+  const {captureState, tapControl} = phone;
 
   /** Taps each of `names`, captures the sheet and closes it. */
   async function captureSheet(stateName, ...names) {
