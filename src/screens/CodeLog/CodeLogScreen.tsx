@@ -7,7 +7,7 @@ import {EmptyState} from '@components/EmptyState';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {ScreenHeader} from '@components/ScreenHeader';
-import {useSubjectValue} from '@hooks/useSubjectValue';
+import {useSubjectSelector, useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
@@ -28,26 +28,29 @@ const TABS = [
 type Tab = (typeof TABS)[number]['value'];
 type Props = StackScreenProps<'CodeLog'>;
 
+function DebriefTab({store}: {store: CodeLogStore}) {
+  const log = useSubjectValue(store.log$);
+  return (
+    <View className="flex-1">
+      <DebriefView log={log} />
+    </View>
+  );
+}
+
 function CodeLogContent({
   store,
   navigation,
 }: Pick<Props, 'navigation'> & {store: CodeLogStore}) {
-  const log = useSubjectValue(store.log$);
+  const code = useSubjectSelector(store.log$, log => log.code);
   const [tab, setTab] = useState<Tab>('log');
 
   return (
     <>
-      <CodeLogHeader store={store} code={log.code} navigation={navigation} />
+      <CodeLogHeader store={store} code={code} navigation={navigation} />
       <View className="px-4 pb-2">
         <PillTabs tabs={TABS} value={tab} onChange={setTab} />
       </View>
-      {tab === 'log' ? (
-        <LogTab store={store} log={log} />
-      ) : (
-        <View className="flex-1">
-          <DebriefView log={log} />
-        </View>
-      )}
+      {tab === 'log' ? <LogTab store={store} /> : <DebriefTab store={store} />}
       <View className="px-4 pt-2">
         <ButtonRow>
           <AddPastEventButton store={store} />

@@ -2,18 +2,17 @@ import {useCallback} from 'react';
 import {View} from 'react-native';
 import {Panel} from '@components/Panel';
 import {useSheet} from '@components/sheet/useSheet';
+import {useSubjectValue} from '@hooks/useSubjectValue';
 import {isVoided} from '@modules/codes/helpers/eventPredicates';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
-import type {CodeLog} from '@modules/codes/types';
 import {EditEventSheet} from './edit/EditEventSheet';
 import {VoidedEventSheet} from './edit/VoidedEventSheet';
 import {EventList} from './list/EventList';
 import {ReviewNotice} from './review/ReviewNotice';
 import {ReviewSheet} from './review/ReviewSheet';
 
-type Props = {store: CodeLogStore; log: CodeLog};
-
-export function LogTab({store, log}: Props) {
+export function LogTab({store}: {store: CodeLogStore}) {
+  const log = useSubjectValue(store.log$);
   const {openSheet, closeSheet} = useSheet();
 
   const openEvent = useCallback(

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import {useMemo, useState} from 'react';
-import {FlatList} from 'react-native';
+import {useCallback, useMemo, useState} from 'react';
+import {VirtualizedList} from 'react-native';
 import {EmptyState} from '@components/EmptyState';
 import {messages} from '@locales/messages';
 import type {CodeLog} from '@modules/codes/types';
@@ -15,13 +15,17 @@ import {NoteRunToggle} from './NoteRunToggle';
 /** Fills the tallest phone. */
 const INITIAL_ROW_COUNT = 14;
 /** In screen heights. Each mounted row is checked again when an event arrives. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 type Props = {
   log: CodeLog;
   /** Must keep its identity, or every row renders on each change. */
   onPressEvent: (eventId: string) => void;
 };
+
+function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id];
+}
 
 export function EventList({log, onPressEvent}: Props) {
   const {code, events} = log;
@@ -31,30 +35,32 @@ export function EventList({log, onPressEvent}: Props) {
     [events, expandedRunIds],
   );
   const initialRhythm = findInitialRhythm(getLiveEvents(log));
+  const startedAtMs = code.startedAt.epochMs;
 
-  function toggleRun(runId: string) {
-    setExpandedRunIds(runIds =>
-      runIds.includes(runId)
-        ? runIds.filter(id => id !== runId)
-        : [...runIds, runId],
-    );
-  }
-
-  const renderItem = ({item}: {item: ListItem}) =>
-    'event' in item ? (
-      <EventRow
-        event={item.event}
-        startedAtMs={code.startedAt.epochMs}
-        isInitialRhythm={item.event === initialRhythm}
-        onPress={onPressEvent}
-      />
-    ) : (
-      <NoteRunToggle run={item} onPress={() => toggleRun(item.runId)} />
-    );
+  const renderItem = useCallback(
+    ({item}: {item: ListItem}) =>
+      'runId' in item ? (
+        <NoteRunToggle
+          run={item}
+          onPress={() => setExpandedRunIds(ids => toggleId(ids, item.runId))}
+        />
+      ) : (
+        <EventRow
+          event={item}
+          startedAtMs={startedAtMs}
+          isInitialRhythm={item === initialRhythm}
+          onPress={onPressEvent}
+        />
+      ),
+    [initialRhythm, onPressEvent, startedAtMs],
+  );
 
   return (
-    <FlatList
+    // FlatList wraps `renderItem` anew on each render, which renders every cell again.
+    <VirtualizedList
       data={items}
+      getItem={(data, index) => data[index]}
+      getItemCount={data => data.length}
       renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}

@@ -3,13 +3,14 @@ import type {LogEvent} from '@modules/codes/types';
 import {isLeftOut} from '../describeEntry';
 
 export type NoteRunItem = {
-  key: string;
+  id: string;
   runId: string;
   earlierCount: number;
   isExpanded: boolean;
   isLeftOut: boolean;
 };
-export type ListItem = {key: string; event: LogEvent} | NoteRunItem;
+/** An event is its own item, so an unchanged one keeps its identity. */
+export type ListItem = LogEvent | NoteRunItem;
 
 /** Discarded room talk takes one row per run, as it did before the review. */
 function collapseLeftOutNotes(rows: readonly LogRow[]): LogRow[] {
@@ -33,20 +34,17 @@ export function getListItems(
 ): ListItem[] {
   const rows = collapseLeftOutNotes(getLogRows(events));
   return rows.flatMap<ListItem>(({id, event, earlierNotes}) => {
-    const isExpanded = expandedRunIds.includes(id);
-    const eventItems = [...(isExpanded ? earlierNotes : []), event].map(
-      shownEvent => ({key: shownEvent.id, event: shownEvent}),
-    );
     if (earlierNotes.length === 0) {
-      return eventItems;
+      return event;
     }
+    const isExpanded = expandedRunIds.includes(id);
     const runItem = {
-      key: `run:${id}`,
+      id: `run:${id}`,
       runId: id,
       earlierCount: earlierNotes.length,
       isExpanded,
       isLeftOut: isLeftOut(event),
     };
-    return [runItem, ...eventItems];
+    return [runItem, ...(isExpanded ? earlierNotes : []), event];
   });
 }
