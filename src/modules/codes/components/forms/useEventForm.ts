@@ -59,6 +59,11 @@ export function useEventForm(
     }
   }
 
+  // react-hook-form's `handleSubmit` renders the whole form twice, which would delay a valid entry's row.
+  function createSubmitHandler(onValid: (content: EventContent) => void) {
+    return parsed.success ? () => onValid(parsed.data) : handleSubmit(onValid);
+  }
+
   return {
     initial,
     /** What submitting would give now, or null while a field is invalid. For a button's label. */
@@ -67,7 +72,7 @@ export function useEventForm(
     label: getSelectedLabel(initial, values),
     isDirty: formState.isDirty,
     /** Shows the errors, or passes the content to its callback. */
-    handleSubmit,
+    handleSubmit: createSubmitHandler,
     control,
     values,
     updateValues,
