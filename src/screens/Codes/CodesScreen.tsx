@@ -21,6 +21,11 @@ import {EndedCodeRow} from './EndedCodeRow';
 
 const text = messages.codeList;
 
+/** Fills the tallest phone. */
+const INITIAL_ROW_COUNT = 8;
+/** In screen heights. */
+const WINDOW_SIZE = 5;
+
 function isFirstOfDay(code: Code, previous: Code | undefined): boolean {
   return (
     !previous ||
@@ -68,6 +73,8 @@ export function CodesScreen({navigation}: TabScreenProps<'Codes'>) {
         data={endedCodes}
         keyExtractor={code => code.id}
         contentContainerClassName="grow px-4 pb-2"
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         onEndReached={codeStore.loadMoreCodes}
         ListHeaderComponent={
           activeCode && (

@@ -1,4 +1,4 @@
-import {useEffect, useReducer} from 'react';
+import {useCallback, useEffect, useReducer} from 'react';
 import {View} from 'react-native';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
@@ -30,6 +30,11 @@ export function CriticalCareScreen({
   useEffect(() => navigation.addListener('blur', countVisit), [navigation]);
   useEffect(() => countVisit, [params]);
 
+  const openPresets = useCallback(
+    () => navigation.navigate('DripPresets'),
+    [navigation],
+  );
+
   return (
     <ScreenFrame isInTabs>
       <ScreenHeader title={messages.criticalCare.title}>
@@ -44,10 +49,7 @@ export function CriticalCareScreen({
       </View>
       <VisitCountContext key={bed.id} value={visitCount}>
         <TabPane isSelected={tab === 'drips'}>
-          <DripsTab
-            bed={bed}
-            onEditPresets={() => navigation.navigate('DripPresets')}
-          />
+          <DripsTab bed={bed} onEditPresets={openPresets} />
         </TabPane>
         <TabPane isSelected={tab === 'crrt'}>
           <CrrtTab bed={bed} />

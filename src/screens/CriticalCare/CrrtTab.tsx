@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {ScrollContent} from '@components/ScrollContent';
 import {CrrtBags} from '@modules/bags/components/CrrtBags';
@@ -11,7 +12,7 @@ import {VolumesPanel} from '@modules/crrt/components/VolumesPanel';
 import {usePlanEditor} from '@modules/crrt/hooks/usePlanEditor';
 
 /** Render it with `key={bed.id}`: its form belongs to one bed. */
-export function CrrtTab({bed}: {bed: Bed}) {
+export const CrrtTab = memo(function CrrtTabView({bed}: {bed: Bed}) {
   const editor = usePlanEditor(bed);
   return (
     <View className="flex-1 gap-3">
@@ -28,4 +29,4 @@ export function CrrtTab({bed}: {bed: Bed}) {
       </ScrollContent>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollContent} from '@components/ScrollContent';
 import type {Bed} from '@modules/beds/types';
 import {DripBags} from '@modules/drips/components/DripBags';
@@ -8,11 +9,14 @@ const RESULT_CLEARANCE = 150;
 
 type Props = {bed: Bed; onEditPresets: () => void};
 
-export function DripsTab({bed, onEditPresets}: Props) {
+export const DripsTab = memo(function DripsTabView({
+  bed,
+  onEditPresets,
+}: Props) {
   return (
     <ScrollContent keyboardClearance={RESULT_CLEARANCE}>
       <DripBags bed={bed} onEditPresets={onEditPresets} />
       <DripCalculator bed={bed} onEditPresets={onEditPresets} />
     </ScrollContent>
   );
-}
+});

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {FlatList, View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {EmptyState} from '@components/EmptyState';
@@ -15,7 +16,10 @@ import type {Reminder} from '@modules/reminders/types';
 
 const {reminders: text} = messages;
 
-export function RemindersTab({bed}: {bed: Bed}) {
+/** Fills the tallest phone. */
+const INITIAL_CARD_COUNT = 7;
+
+export const RemindersTab = memo(function RemindersTabView({bed}: {bed: Bed}) {
   const reminders = useBedReminders(bed.id);
   const actions = useReminderActions();
   const {openSheet} = useSheet();
@@ -29,6 +33,7 @@ export function RemindersTab({bed}: {bed: Bed}) {
     <View className="flex-1">
       <FlatList
         data={reminders}
+        initialNumToRender={INITIAL_CARD_COUNT}
         contentContainerClassName="grow gap-2 px-4 pb-2"
         ListEmptyComponent={
           <EmptyState
@@ -70,4 +75,4 @@ export function RemindersTab({bed}: {bed: Bed}) {
       </View>
     </View>
   );
-}
+});

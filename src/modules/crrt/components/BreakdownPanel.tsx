@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
@@ -28,7 +29,12 @@ export function BreakdownPanel({editor}: {editor: PlanEditor}) {
   );
 }
 
-function Row({label, detail, value, isTotal = false}: BreakdownRow) {
+const Row = memo(function RowView({
+  label,
+  detail,
+  value,
+  isTotal = false,
+}: BreakdownRow) {
   const variant = isTotal ? 'titleMedium' : 'bodyLarge';
   return (
     <View
@@ -48,4 +54,4 @@ function Row({label, detail, value, isTotal = false}: BreakdownRow) {
       </Typography>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
+import {memo} from 'react';
 import {ActionButton} from '@components/ActionButton';
 import {GlyphButton} from '@components/GlyphButton';
 import {messages} from '@locales/messages';
@@ -10,7 +11,10 @@ const {result: text, discardChanges} = messages.crrt;
 type Props = {editor: PlanEditor; color: ColorName};
 
 /** Save for an edited plan, or the way to unlock a stale or ended one. */
-export function PullCardActions({editor, color}: Props) {
+export const PullCardActions = memo(function PullCardActionsView({
+  editor,
+  color,
+}: Props) {
   if (editor.isDirty) {
     return (
       <>
@@ -46,4 +50,4 @@ export function PullCardActions({editor, color}: Props) {
       className="min-w-20"
     />
   );
-}
+});
