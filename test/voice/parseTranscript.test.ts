@@ -22,6 +22,7 @@ describe('text', () => {
     expect(parseTranscript('happy given', {isTyped: true})).toEqual({
       text: 'happy given',
       highlights: [],
+      drugIds: [],
       commands: [],
     });
   });

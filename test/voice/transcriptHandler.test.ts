@@ -86,6 +86,10 @@ describe('doses across utterances', () => {
       ['give 1 mg of epi', '1 milligram', 'give Versed'],
       ['Epinephrine 1', 'Midazolam null'],
     ],
+    [['give Versed', 'give ephedrine', '5 milligrams'], ['Midazolam null']],
+    [['5 milligrams of', 'ephedrine', 'give Versed'], ['Midazolam null']],
+    [['give lido 100', 'draw up amio 300', 'no 150'], ['Lidocaine 100']],
+    [['give amio 150', 'is that the amio dose', 'no 300'], ['Amiodarone 300']],
     [['give epi', 'thirty'], ['Epinephrine 1']],
     [['give bicarb', '28 29 30'], ['Sodium bicarbonate 50']],
     [['give bicarb', 'thirty'], ['Sodium bicarbonate 50']],
@@ -188,7 +192,10 @@ describe('withdrawal', () => {
     [['epi is in', 'scratch that epi'], []],
     [['epi is in', 'scratch that amio'], ['Epinephrine 1']],
     [['epi is in', "don't scratch that"], ['Epinephrine 1']],
-    [['epi is in', 'scratch that it was amio that went in'], []],
+    [
+      ['epi is in', 'scratch that it was amio that went in'],
+      ['Amiodarone 300'],
+    ],
     [['epi is in', 'mag given, scratch that'], ['Epinephrine 1']],
   ])('%j charts %j', (texts, expected) => {
     expect(getDoses(speakTexts(...texts))).toEqual(expected);

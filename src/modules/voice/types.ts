@@ -49,6 +49,8 @@ export type ParsedTranscript = {
   text: string;
   /** The recognized terms in `text`, in order and without overlap. */
   highlights: TextRange[];
+  /** Every drug that the text names, logged or not. One outside the catalog is `otherDrug`. */
+  drugIds: string[];
   /** In spoken order. Empty if the text is a note. */
   commands: VoiceCommand[];
 };

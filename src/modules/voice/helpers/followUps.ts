@@ -26,6 +26,8 @@ const RECENT_EVENT_COUNT = 100;
 export type PendingAmounts = {
   dose?: {dose: SpokenDose; spokenAtMs: number};
   charge?: {energyJ: number; spokenAtMs: number};
+  /** Drugs that were named and not logged, to which the next number may belong. */
+  drugTalk?: {drugIds: string[]; spokenAtMs: number};
 };
 
 export function hasAmountField({type}: EventContent): boolean {
@@ -89,6 +91,22 @@ export function isLateTally(
 
 function isRecent(spokenAtMs: number, nowMs: number, windowMs: number) {
   return nowMs >= spokenAtMs && nowMs - spokenAtMs <= windowMs;
+}
+
+/** After "draw up amio", "150 milligrams" is not the dose of any other drug. */
+export function isAboutOtherDrug(
+  {drugTalk}: PendingAmounts,
+  lastContent: EventContent | undefined,
+  nowMs: number,
+): boolean {
+  return (
+    drugTalk !== undefined &&
+    isRecent(drugTalk.spokenAtMs, nowMs, FOLLOW_UP_WINDOW_MS) &&
+    !(
+      lastContent?.type === 'drug' &&
+      drugTalk.drugIds.includes(lastContent.catalogId)
+    )
+  );
 }
 
 /** Gives an event without an amount the charge energy, or the dose spoken just before it. */

@@ -10,7 +10,7 @@ import {matchClauses} from './stages/matchClauses';
 import {readText} from './stages/readText';
 import {resolveAmbiguities} from './stages/resolveAmbiguities';
 import {splitClauses} from './stages/splitClauses';
-import {hasDoseUnit} from './termQueries';
+import {hasDoseUnit, isDrug} from './termQueries';
 
 export const MAX_TRANSCRIPT_LENGTH = 5000;
 
@@ -38,7 +38,7 @@ export function parseTranscript(
   {isTyped = false} = {},
 ): ParsedTranscript {
   if (input.length > MAX_TRANSCRIPT_LENGTH) {
-    return {text: input, highlights: [], commands: []};
+    return {text: input, highlights: [], drugIds: [], commands: []};
   }
   const heard = readText(input);
   const {text, terms: rawTerms} = isTyped ? heard : correctMishearings(heard);
@@ -47,5 +47,8 @@ export function parseTranscript(
   );
   const clauses = attachFragments(splitClauses(applySelfCorrections(terms)));
   const commands = matchClauses(classifyClauses(clauses), isTyped);
-  return {text, highlights: getHighlights(terms), commands};
+  const drugIds = terms
+    .filter(isDrug)
+    .flatMap(({concept}) => concept?.id ?? []);
+  return {text, highlights: getHighlights(terms), drugIds, commands};
 }

@@ -11,6 +11,7 @@ import {
   FOLLOW_UP_WINDOW_MS,
   getRecentMentions,
   hasAmountField,
+  isAboutOtherDrug,
   isLateTally,
   REFERENCE_WINDOW_MS,
 } from '../helpers/followUps';
@@ -55,6 +56,7 @@ export function applyRecord(
   const content = applyPendingAmount(command, pending, spokenAtMs);
   if (hasAmountField(content)) {
     pending.dose = undefined;
+    pending.drugTalk = undefined;
   }
   if (content.type === 'shock') {
     pending.charge = undefined;
@@ -118,6 +120,9 @@ export function applyDose(
     pending.charge.spokenAtMs >= (last?.mention.occurredAt.epochMs ?? 0);
   if (isCorrection && isChargeLatest && isEnergy(quantity)) {
     pending.charge = {energyJ: dose.value, spokenAtMs};
+    return false;
+  }
+  if (dose.unit !== 'J' && isAboutOtherDrug(pending, last?.event, spokenAtMs)) {
     return false;
   }
   const isReplaced = replaceDose(utterance, dose, isCorrection);

@@ -42,6 +42,10 @@ export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
       .map(command => applyVoiceCommand(utterance, command))
       .includes(true);
     followsEvent = hasClinicalEffect;
+    if (!hasClinicalEffect && parsed.drugIds.length > 0) {
+      pending.dose = undefined;
+      pending.drugTalk = {drugIds: parsed.drugIds, spokenAtMs: endedAtMs};
+    }
     if (
       !hasClinicalEffect ||
       parsed.commands.some(({kind}) => kind === 'keepNote')

@@ -22,7 +22,7 @@ const DERIVED_TAGS = [
 
 export const PATTERNS_BY_TAG = {...grammar, ...blockers, ...cues};
 
-/** A grammatical role of a phrase. docs/voice.md describes each. */
+/** A grammatical role of a phrase. docs/voice.md describes them. */
 export type Tag =
   | keyof typeof PATTERNS_BY_TAG
   | keyof typeof verbs

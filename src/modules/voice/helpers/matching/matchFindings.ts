@@ -7,13 +7,7 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {Quantity} from '../lexicon/types';
-import {
-  findNext,
-  findPrevious,
-  hasDoseUnit,
-  isModifier,
-  isPlainFiller,
-} from '../termQueries';
+import {findNext, findPrevious, hasDoseUnit, isModifier} from '../termQueries';
 import {
   createRecord,
   findVerbs,
@@ -89,7 +83,6 @@ function findReading({terms, head}: Statement): Quantity | undefined {
     terms,
     terms.indexOf(head),
     term =>
-      isPlainFiller(term) ||
       term.tags.filler ||
       term.tags.copula ||
       term.tags.descriptor ||

@@ -8,7 +8,8 @@ import {
 } from '../clauseQueries';
 import {retag} from '../lexicon/createTerm';
 import type {Clause, Term} from '../lexicon/types';
-import {hasDoseUnit, isFinding, isPlainFiller, isVerb} from '../termQueries';
+import {isFinding, isPlainFiller, isVerb} from '../termQueries';
+import {resolvePronoun} from './resolvePronoun';
 
 /** A longer clause is room talk; the bound also keeps parsing linear. */
 const MAX_CLAUSE_LENGTH = 24;
@@ -87,16 +88,16 @@ const isPredicate: Rule = (clause, fragment) => {
   );
 };
 
-/** "Give epi every three minutes" and "epi given, that was in the field". */
+/** "Give epi every three minutes" and "epi given, last night". */
 const isTimeAdverbial: Rule = (clause, fragment) => {
   const blocker = findWordBlocker(fragment);
   if (fragment.link === 'sentence' || fragment.link === 'conjunction') {
     return false;
   }
-  const isPhrase = !hasTag(fragment, 'subject') && !hasTag(fragment, 'copula');
   if (fragment.link === 'none' && fragment.terms[0]?.tags.frequency) {
     return true;
   }
+  const isPhrase = !hasTag(fragment, 'subject') && !hasTag(fragment, 'copula');
   if (blocker === 'future') {
     return isPhrase && !isCompleted(clause) && !isFinding(clause.head);
   }
@@ -110,48 +111,6 @@ const RULES = [
   isPredicate,
   isTimeAdverbial,
 ];
-
-/** In "amio's drawn up, pushing it now", the fragment gives the drug that was prepared. */
-function resolvePronoun(clause: Clause, fragment: Clause): Clause | undefined {
-  const {head} = clause;
-  const isGiven =
-    head?.concept?.type === 'drug' &&
-    (findWordBlocker(clause) === 'preparation' ||
-      hasTag(clause, 'possess') ||
-      hasTag(clause, 'past')) &&
-    !hasTag(clause, 'history') &&
-    !hasTag(clause, 'question') &&
-    !hasTag(clause, 'negation') &&
-    !hasTag(clause, 'condition') &&
-    fragment.link !== 'conjunction' &&
-    fragment.terms.some(({tags}) => tags.administer && !tags.in) &&
-    fragment.terms.every(
-      term =>
-        term.tags.administer ||
-        term.tags.subject ||
-        term.tags.copula ||
-        term.tags.present ||
-        term.tags.of ||
-        term.tags.in ||
-        term.route ||
-        hasDoseUnit(term.quantity),
-    );
-  const details = hasQuantity(fragment)
-    ? [head]
-    : clause.terms.filter(
-        term => term === head || term.quantity || term.tags.of,
-      );
-  return isGiven
-    ? {
-        ...fragment,
-        head,
-        terms: [
-          ...details.filter(term => term !== undefined),
-          ...fragment.terms,
-        ],
-      }
-    : undefined;
-}
 
 /** "No" and "wait" between a clause and its continuation. */
 function isInterjection({terms}: Clause): boolean {

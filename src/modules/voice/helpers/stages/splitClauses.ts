@@ -6,7 +6,6 @@ import {
   isModifier,
   isPlainFiller,
   isSeparator,
-  isVerb,
 } from '../termQueries';
 import {splitAtConcepts} from './splitAtConcepts';
 
@@ -93,6 +92,16 @@ function isOpener(terms: readonly Term[], term: Term, index: number): boolean {
   );
 }
 
+/** "Don't, it's too early" and "don't restart, we have a pulse" leave the verb without an object. */
+function interruptsOrder(previous: Term, subject: Term, next?: Term) {
+  return previous.tags.denial
+    ? next?.tags.copula
+    : previous.tags.order &&
+        !previous.tags.auxiliary &&
+        !subject.tags.pronoun &&
+        next?.tags.auxiliary;
+}
+
 /** Recognizers omit punctuation, so a word that usually starts a clause starts one. */
 function opensClause(terms: readonly Term[], term: Term, index: number) {
   if (!isOpener(terms, term, index)) {
@@ -106,29 +115,14 @@ function opensClause(terms: readonly Term[], term: Term, index: number) {
   if (!previous || term.tags.question || term.tags.condition) {
     return !previous?.tags.question && !previous?.tags.embedding;
   }
-  // "Don't, it's too early".
-  if (
-    previous.tags.denial &&
-    term.tags.subject &&
-    terms[index + 1]?.tags.copula
-  ) {
-    return true;
-  }
-  // "Don't restart, we have a pulse": "we" is no object.
-  if (
-    previous.tags.order &&
-    !previous.tags.auxiliary &&
-    term.tags.subject &&
-    !term.tags.pronoun &&
-    terms[index + 1]?.tags.auxiliary
-  ) {
+  if (term.tags.subject && interruptsOrder(previous, term, terms[index + 1])) {
     return true;
   }
   // In "no shocking" and "no pushing epi", the negation governs the verb.
   const isNegated =
     previous.tags.no &&
     (term.tags.progress || term.concept?.mood === 'progress');
-  const isObject = term.tags.no && isVerb(previous) && previous.tags.possess;
+  const isObject = term.tags.no && previous.tags.possess;
   return !expectsComplement(previous) && !isNegated && !isObject;
 }
 
