@@ -44,8 +44,10 @@ export function createCollection<Item extends {id: string}>(
 
     /** Inserts `item`, or replaces the item that has its id. */
     saveItem(item: Item) {
-      // The index goes first, so that a kill leaves no record that it does not list.
       if (!ids.has(item.id)) {
+        // A reused id can have an unreadable record, which reading protects.
+        repository.readRecord(itemPrefix + item.id, schema);
+        // The index goes first, so that a kill leaves no record that it does not list.
         repository.writeRecord(indexKey, [...ids.add(item.id)]);
       }
       repository.writeRecord(itemPrefix + item.id, item);

@@ -1,11 +1,15 @@
 import {z} from 'zod';
 
-/** Raise this with a migration in `decodeRecord` and a new fixture in test/fixtures/. */
+/** Raise this with a migration in `decodeRecord` and a new fixture from dev/storage/writeFixture.ts. */
 export const STORAGE_FORMAT_VERSION = 1;
 
 export type UnreadableReason = 'corrupt' | 'newerVersion';
 
-const envelopeSchema = z.object({version: z.int().min(1), value: z.unknown()});
+/** A newer format is recognized by `version` alone. */
+const envelopeSchema = z.object({
+  version: z.int().min(1),
+  value: z.unknown().optional(),
+});
 
 export function encodeRecord(value: unknown): string {
   return JSON.stringify({version: STORAGE_FORMAT_VERSION, value});

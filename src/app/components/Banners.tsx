@@ -13,6 +13,7 @@ import {messages} from '@locales/messages';
 import type {AlertTarget} from '@services/AlertScheduler';
 import type {Stores} from '../createStores';
 import {Banner} from './Banner';
+import {useDeferredSubjectValue} from './useDeferredSubjectValue';
 
 const {clockChanged, storage} = messages.app;
 
@@ -40,9 +41,13 @@ export function Banners({
     repository.unsavedKeys$,
     keys => keys.size > 0,
   );
-  const unreadableRecords = useSubjectValue(repository.unreadableRecords$);
+  const unreadableRecords = useDeferredSubjectValue(
+    repository.unreadableRecords$,
+  );
   const [dismissedRecordCount, setDismissedRecordCount] = useState(0);
-  const isStorageReadable = useSubjectValue(repository.isStorageReadable$);
+  const isStorageReadable = useDeferredSubjectValue(
+    repository.isStorageReadable$,
+  );
   const clockOffsetMs = useSubjectValue(steadyClock.offsetMs$);
   const [dismissedOffsetMs, setDismissedOffsetMs] = useState(0);
 
