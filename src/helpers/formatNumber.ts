@@ -11,6 +11,21 @@ function getNumberFormat(maximumFractionDigits: number): Intl.NumberFormat {
   return numberFormat;
 }
 
+/** Multiplies by a power of ten in decimal, where 1.005 × 100 is exactly 100.5. */
+function shiftDecimalPoint(value: number, digitCount: number): number {
+  const [mantissa, exponent] = value.toExponential().split('e');
+  return Number(`${mantissa}e${Number(exponent) + digitCount}`);
+}
+
+/** Hermes on iOS rounds a tie to even: its Intl formats 12.25 as 12.2, and Android's as 12.3. */
+function roundHalfAwayFromZero(value: number, fractionDigits: number): number {
+  if (Number.isInteger(value) || !Number.isFinite(value)) {
+    return value;
+  }
+  const scaled = Math.round(shiftDecimalPoint(Math.abs(value), fractionDigits));
+  return Math.sign(value) * shiftDecimalPoint(scaled, -fractionDigits);
+}
+
 /**
  * ISMP style: a leading zero, no trailing zero, grouped thousands. A magnitude
  * below 1 keeps two significant digits, so a nonzero value never displays as 0.
@@ -26,7 +41,7 @@ export function formatNumber(
   const requiredDigits =
     magnitude < 1 ? 1 - Math.floor(Math.log10(magnitude)) : 0;
   const digits = Math.min(20, Math.max(fractionDigits, requiredDigits));
-  return getNumberFormat(digits).format(value);
+  return getNumberFormat(digits).format(roundHalfAwayFromZero(value, digits));
 }
 
 /** `1,000 mL` */

@@ -79,3 +79,22 @@ test.each([
 test('a blank optional number is null', () => {
   expect(createOptionalNumberSchema({max: 10}).parse(' ')).toBeNull();
 });
+
+test.each([
+  [12.25, 1, 12.3],
+  [-62.5, 0, -63],
+  [1.005, 2, 1.01],
+  [0.125, 1, 0.13],
+])(
+  'formatNumber(%d, %d) leaves no tie for Intl to round',
+  (value, fractionDigits, expected) => {
+    const format = jest.fn();
+    const formatGetter = jest
+      .spyOn(Intl.NumberFormat.prototype, 'format', 'get')
+      .mockReturnValue(format);
+    formatNumber(value, fractionDigits);
+    formatGetter.mockRestore();
+
+    expect(format).toHaveBeenCalledWith(expected);
+  },
+);
