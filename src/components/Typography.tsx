@@ -20,6 +20,7 @@ export const Typography = memo(function TypographyView({
   color = 'foreground',
   isTabular = false,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: Props) {
   const colorValue = useColors()[color];
@@ -37,6 +38,8 @@ export const Typography = memo(function TypographyView({
     <Text
       // nativewind's wrapper doubles the cost of a Text, and does nothing without a class.
       cssInterop={textProps.className === undefined ? false : undefined}
+      // Unlike View, Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       style={textStyle}
       {...textProps}

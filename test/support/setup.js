@@ -8,6 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
 
 fc.configureGlobal({seed: 20270110});
 

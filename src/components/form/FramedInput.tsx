@@ -9,6 +9,7 @@ import {TextInput, type TextInputProps} from 'react-native-paper';
 import {FONTS} from '@styles/tokens';
 import {Typography} from '../Typography';
 import {FieldError} from './FieldError';
+import {useAutoFocus} from './useAutoFocus';
 
 export type InputAppearance = Pick<
   TextInputProps,
@@ -19,6 +20,7 @@ export type InputAppearance = Pick<
   | 'onSubmitEditing'
   | 'placeholder'
   | 'render'
+  | 'returnKeyType'
   | 'selectTextOnFocus'
 > & {
   label: string;
@@ -49,6 +51,7 @@ export const FramedInput = memo(function FramedInputView({
   label,
   suffix,
   className,
+  autoFocus,
   isInvalid,
   errorMessage,
   onBlur,
@@ -57,6 +60,7 @@ export const FramedInput = memo(function FramedInputView({
 }: Props) {
   const inputRef = useRef<NativeTextInput | null>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const shouldAutoFocus = useAutoFocus(inputRef, autoFocus);
 
   return (
     <View className={className}>
@@ -78,6 +82,7 @@ export const FramedInput = memo(function FramedInputView({
               registerInput(input);
             }}
             aria-label={label}
+            autoFocus={shouldAutoFocus}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);

@@ -41,6 +41,8 @@ export function NumberField<Values extends FieldValues, Output>({
   return (
     <TextField
       inputMode="decimal"
+      // The iOS number pads have no return key; this adds a Done button above them.
+      returnKeyType="done"
       selectTextOnFocus
       render={renderMaskedInput}
       suffix={suffix}

@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {messages} from '@locales/messages';
 import {GlyphButton} from '../GlyphButton';
 import {Typography} from '../Typography';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 import {useSheet} from './useSheet';
 
 type Props = {
@@ -28,6 +29,7 @@ export function SheetLayout({
   children,
 }: Props) {
   const {dismissSheet, setHasUnsavedChanges} = useSheet();
+  const scrollViewRef = useFocusedInputScroll();
 
   useEffect(
     () => setHasUnsavedChanges(hasUnsavedChanges),
@@ -62,6 +64,7 @@ export function SheetLayout({
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         className="shrink grow-0"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-3 px-4 pb-3">

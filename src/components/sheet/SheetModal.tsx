@@ -1,5 +1,6 @@
+import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {
@@ -10,6 +11,7 @@ import {useMotionDurationMs} from '@hooks/useMotionDurationMs';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {ActionButton} from '../ActionButton';
+import {CanFocusContext} from '../form/useAutoFocus';
 import {Typography} from '../Typography';
 import type {SheetController} from './createSheetController';
 
@@ -21,6 +23,13 @@ export function SheetModal({controller}: {controller: SheetController}) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const durationMs = useMotionDurationMs();
+  const [isShown, setIsShown] = useState(false);
+  // On iOS `onModalHide` precedes the native dismissal, which would then
+  // dismiss a share sheet instead and leave this modal blocking every touch.
+  const closingProps =
+    Platform.OS === 'ios'
+      ? {onDismiss: controller.finishClosing}
+      : {onModalHide: controller.finishClosing};
 
   const errorFallback = (
     <View className="gap-3 p-4">
@@ -41,7 +50,9 @@ export function SheetModal({controller}: {controller: SheetController}) {
       onBackdropPress={dismissSheet}
       onBackButtonPress={dismissSheet}
       onAccessibilityEscape={dismissSheet}
-      onModalHide={controller.finishClosing}
+      {...closingProps}
+      onModalShow={() => setIsShown(true)}
+      onModalWillHide={() => setIsShown(false)}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -66,7 +77,7 @@ export function SheetModal({controller}: {controller: SheetController}) {
               phase === 'confirmingDiscard' ? styles.hidden : styles.content
             }>
             <ErrorBoundary key={contentKey} fallback={errorFallback}>
-              {content}
+              <CanFocusContext value={isShown}>{content}</CanFocusContext>
             </ErrorBoundary>
           </View>
           {phase === 'confirmingDiscard' && (
