@@ -37,8 +37,9 @@ test.each([
     await relaunchApp(10_000);
 
     expectText('1 saved item can’t be opened');
-    expectText(detail);
     expectTimers(/1:50/, /0:10/);
+    await tapControl('Back');
+    expectText(detail);
     await tapControl('Dismiss');
     expect(screen.queryByText(detail)).toBeNull();
   },

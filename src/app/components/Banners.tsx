@@ -80,12 +80,16 @@ export function Banners({
       const hasNewerRecord = [...unreadableRecords.values()].includes(
         'newerVersion',
       );
+      const detail = hasNewerRecord
+        ? storage.newerDetail
+        : storage.corruptDetail;
       return (
         <Banner
           tone="danger"
           icon={TriangleAlert}
           title={formatCount(storage.unreadableTitle, unreadableRecords.size)}
-          detail={hasNewerRecord ? storage.newerDetail : storage.corruptDetail}
+          // On a code screen, the detail would cover the timers.
+          detail={isOnCodeScreen ? undefined : detail}
           onDismiss={() => setDismissedRecordCount(unreadableRecords.size)}
         />
       );
@@ -111,10 +115,10 @@ export function Banners({
     <View className="flex-1 bg-background">
       {banner && (
         <View
-          className={`z-10 px-4 ${
+          className={`z-10 bg-background px-4 ${
             isInLayout ? '' : 'absolute inset-x-0 top-0'
           }`}
-          style={{paddingTop: insets.top + 4}}>
+          style={{paddingTop: insets.top + (isInLayout ? 4 : 0)}}>
           <ErrorBoundary fallback={null} resetKeys={[alert]}>
             <MaxFontScaleContext value={1.3}>{banner}</MaxFontScaleContext>
           </ErrorBoundary>
