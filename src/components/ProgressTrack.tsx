@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {useColors} from '@hooks/useColors';
+import {useBackgroundStyle} from '@hooks/useBackgroundStyle';
 import type {ColorName} from '@styles/tokens';
 
 type Props = {
@@ -14,13 +14,17 @@ export const ProgressTrack = memo(function ProgressTrackView({
   fraction,
   color,
 }: Props) {
-  const backgroundColor = useColors()[color];
+  const trackStyle = useBackgroundStyle('raised');
+  const fillStyle = useBackgroundStyle(color);
   const percent = 100 * Math.min(1, Math.max(0, fraction));
   return (
-    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-raised">
+    <View
+      aria-hidden
+      className="h-1.5 overflow-hidden rounded-full"
+      style={trackStyle}>
       <View
         className="h-full rounded-full"
-        style={{width: `${percent}%`, backgroundColor}}
+        style={[fillStyle, {width: `${percent}%`}]}
       />
     </View>
   );

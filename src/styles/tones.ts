@@ -1,3 +1,5 @@
+import type {ColorName} from './tokens';
+
 /** A meaning that has a text color and a matching tinted background. */
 export type Tone =
   | 'muted'
@@ -6,6 +8,10 @@ export type Tone =
   | 'warning'
   | 'success'
   | 'info';
+
+export function getTintColor(tone: Tone): ColorName {
+  return tone === 'muted' ? 'raised' : `${tone}Tint`;
+}
 
 // Tailwind generates only the class names that appear literally in the source.
 export const TINT_CLASS_NAMES: Record<Tone, string> = {

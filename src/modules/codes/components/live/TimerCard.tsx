@@ -3,9 +3,10 @@ import {Glyph, type IconComponent} from '@components/Glyph';
 import {ProgressTrack} from '@components/ProgressTrack';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import {useBackgroundStyle} from '@hooks/useBackgroundStyle';
 import {useColors} from '@hooks/useColors';
 import {messages} from '@locales/messages';
-import {TINT_CLASS_NAMES, type Tone} from '@styles/tones';
+import {getTintColor, type Tone} from '@styles/tones';
 import {useIsCompact} from './useIsCompact';
 
 type TimerAction = {
@@ -41,9 +42,8 @@ export function TimerCard({
   const isCompact = useIsCompact();
   const colors = useColors();
   const hasHours = (time?.length ?? 0) > '+00:00'.length;
-  const className = `flex-1 rounded-card px-3 ${
-    isCompact ? 'py-1.5' : 'py-3'
-  } ${tone ? TINT_CLASS_NAMES[tone] : 'bg-surface'}`;
+  const className = `flex-1 rounded-card px-3 ${isCompact ? 'py-1.5' : 'py-3'}`;
+  const style = useBackgroundStyle(tone ? getTintColor(tone) : 'surface');
   const color = tone ?? 'muted';
 
   const content = (
@@ -99,11 +99,12 @@ export function TimerCard({
       aria-label={action.label}
       aria-valuetext={[title, time, detail].join(', ')}
       className={className}
+      style={style}
       onPress={action.onPress}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="timer" className={className}>
+    <View accessible role="timer" className={className} style={style}>
       {content}
     </View>
   );
