@@ -16,6 +16,8 @@ type Props = {
   headerAction?: ReactNode;
   /** Buttons that stay visible above the keyboard while the body scrolls. */
   footer?: ReactNode;
+  /** A virtualized list, as the body in place of `children`. */
+  list?: ReactNode;
   children?: ReactNode;
 };
 
@@ -26,6 +28,7 @@ export function SheetLayout({
   hasUnsavedChanges = false,
   headerAction,
   footer,
+  list,
   children,
 }: Props) {
   const {dismissSheet, setHasUnsavedChanges} = useSheet();
@@ -63,13 +66,15 @@ export function SheetLayout({
           onPress={dismissSheet}
         />
       </View>
-      <ScrollView
-        ref={scrollViewRef}
-        className="shrink grow-0"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 px-4 pb-3">
-        {children}
-      </ScrollView>
+      {list ?? (
+        <ScrollView
+          ref={scrollViewRef}
+          className="shrink grow-0"
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-4 pb-3">
+          {children}
+        </ScrollView>
+      )}
       {footer !== undefined && (
         <View className="gap-2 px-4 pb-3 pt-1">{footer}</View>
       )}

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {FlatList} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {TextField} from '@components/form/TextField';
 import {SheetLayout} from '@components/sheet/SheetLayout';
@@ -13,6 +13,11 @@ import type {DripPreset} from '../types';
 import {PresetRow} from './PresetRow';
 
 const text = messages.drips.presets;
+
+/** Covers the built-in presets. */
+const INITIAL_ROW_COUNT = 20;
+/** In heights of the sheet. */
+const WINDOW_SIZE = 5;
 
 type Props = {
   title: string;
@@ -43,22 +48,33 @@ export function PresetPickerSheet({
           onPress={() => closeSheet(onEditPresets)}
         />
       }
-      footer={renderFooter?.(query.trim())}>
-      <TextField control={control} name="query" label={text.search} />
-      <View>
-        {presets.map(preset => (
-          <PresetRow
-            key={preset.id}
-            preset={preset}
-            onPress={() => onSelect(preset)}
-          />
-        ))}
-        {presets.length === 0 && (
-          <Typography color="muted" className="py-4 text-center">
-            {text.noMatch}
-          </Typography>
-        )}
-      </View>
-    </SheetLayout>
+      footer={renderFooter?.(query.trim())}
+      list={
+        <FlatList
+          data={presets}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={WINDOW_SIZE}
+          keyboardShouldPersistTaps="handled"
+          className="shrink grow-0"
+          contentContainerClassName="px-4 pb-3"
+          ListHeaderComponent={
+            <TextField
+              control={control}
+              name="query"
+              label={text.search}
+              className="pb-3"
+            />
+          }
+          ListEmptyComponent={
+            <Typography color="muted" className="py-4 text-center">
+              {text.noMatch}
+            </Typography>
+          }
+          renderItem={({item: preset}) => (
+            <PresetRow preset={preset} onPress={() => onSelect(preset)} />
+          )}
+        />
+      }
+    />
   );
 }
