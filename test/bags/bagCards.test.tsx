@@ -52,6 +52,14 @@ test('a bag hung in the future is rejected, and the form keeps its text', async 
   expect(screen.queryByText('Bag 1 of 1')).toBeNull();
 });
 
+test('23:00 picked at 01:00 is the evening before', async () => {
+  await openCriticalCare();
+  await advanceClock(15 * HOUR_MS);
+  await fillSalineForm('23:00');
+  await tapControl('Save');
+  expectText('0 h 30 m');
+});
+
 test('a double tap on Save adds one bag', async () => {
   await openCriticalCare();
   await fillSalineForm('10:00');

@@ -91,8 +91,15 @@ describe('with two beds', () => {
     expect(screen.getByText('Not saved yet')).toBeVisible();
   });
 
+  test('a cancelled discard keeps the text', async () => {
+    await tapControl('Discard changes');
+    await tapControl('Cancel');
+    expectPull('80');
+  });
+
   test('discarded text does not return', async () => {
     await tapControl('Discard changes');
+    await tapControl('Discard');
     await switchBed('Bed 7');
     await switchBed('Bed 1');
     expectPull('100');
@@ -101,7 +108,7 @@ describe('with two beds', () => {
 
 test.each([
   ['Goal net balance', '1,000', /can be read two ways/],
-  ['Goal net balance', '-1000', 'Enter it without a minus sign'],
+  ['Urine', '-50', 'Enter it without a minus sign'],
   ['Hours remaining', '', 'Enter a number'],
   ['Hours remaining', '200', 'Enter 0–72 h'],
   ['Downtime', '1:30', 'Use digits only, like 0.5'],
@@ -112,6 +119,20 @@ test.each([
   await tapControl('Save plan');
   expect(screen.getByText(message)).toBeVisible();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  expectNoPull();
+});
+
+test('a goal to remove may be typed with its minus sign', async () => {
+  await launchWithPlan();
+  await typeText('Goal net balance', '−2000');
+  expectPull('150');
+});
+
+test('a goal to gain rejects a minus sign', async () => {
+  await launchWithPlan();
+  await tapControl('Gain', 'radio');
+  await typeText('Goal net balance', '-1000');
+  expect(screen.getByText('Enter it without a minus sign')).toBeVisible();
   expectNoPull();
 });
 

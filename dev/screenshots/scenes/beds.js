@@ -1,3 +1,5 @@
+const MINUTE_MS = 60_000;
+
 module.exports = async phone => {
   await phone.loadSampleData();
   await phone.openTab('Critical Care');
@@ -20,4 +22,8 @@ module.exports = async phone => {
   await phone.typeText('Dosing weight', '102.5');
   await phone.tapControl('Save');
   await phone.captureState('long-label');
+
+  await phone.advanceClock(120 * MINUTE_MS);
+  await phone.tapControl(/switch bed/);
+  await phone.captureState('overdue');
 };

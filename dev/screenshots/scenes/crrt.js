@@ -25,6 +25,8 @@ module.exports = async phone => {
   await typeText('Goal net balance', '1,000');
   await captureState('error');
   await typeText('Goal net balance', '1000');
+  await typeText('Balance to date', '250');
+  await captureState('balance-sign');
   await typeText('Balance to date', '0');
   await typeText('Hours remaining', '20');
   await typeText('Urine', '150');
@@ -46,6 +48,10 @@ module.exports = async phone => {
   await captureState('scheduled');
   await scrollToText('Add bag');
   await captureState('bags');
+  await tapControl('Add bag');
+  await tapControl('Save');
+  await captureState('bag-sheet');
+  await tapControl('Close');
   await scrollToText('How it adds up');
   await captureState('breakdown');
 
@@ -54,6 +60,8 @@ module.exports = async phone => {
   await typeText('Downtime', '240');
   await captureState('insufficient-time');
   await tapControl('Discard changes');
+  await captureState('discard');
+  await tapControl('Discard');
 
   await tapControl('Add intake or output');
   await tapControl('Add');

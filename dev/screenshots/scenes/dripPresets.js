@@ -8,6 +8,9 @@ module.exports = async phone => {
   await phone.tapControl(/^Heparin/);
   await phone.captureState('edit');
   await phone.tapControl('Close');
+  await phone.tapControl('Restore built-in presets');
+  await phone.captureState('restore');
+  await phone.tapControl('Cancel');
   await phone.tapControl('Add preset');
   await phone.typeText('Drug', 'heparin');
   await phone.tapControl('Save');

@@ -30,4 +30,6 @@ module.exports = async phone => {
   await captureState('full');
   await tapControl('Done: Turn and reposition', 'checkbox');
   await captureState('done');
+  await tapControl(/^Ionized calcium/);
+  await captureState('edit');
 };

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   useController,
   type Control,
@@ -6,6 +7,8 @@ import {
 } from 'react-hook-form';
 import {View} from 'react-native';
 import {formatMessage} from '@helpers/formatMessage';
+import {resolveNextClockTime} from '@helpers/resolveNextClockTime';
+import {DAY_MS} from '@helpers/timeUnits';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
 import {Typography} from '../Typography';
@@ -18,6 +21,11 @@ type Props<Values extends FieldValues, Output> = {
   label: string;
   /** Adds a date picker before the time picker. */
   hasDate?: boolean;
+  /**
+   * A picked time resolves to the 24 hours from this instant, so that it can
+   * cross midnight. A date that was picked, or that starts out later, is kept.
+   */
+  earliestMs?: number;
 };
 
 export function DateTimeField<Values extends FieldValues, Output>({
@@ -25,9 +33,27 @@ export function DateTimeField<Values extends FieldValues, Output>({
   name,
   label,
   hasDate = false,
+  earliestMs,
 }: Props<Values, Output>) {
   const {DateTimePicker} = useServices();
   const {field, fieldState} = useController({control, name});
+  const value: Date = field.value;
+  const [isDateFixed, setIsDateFixed] = useState(
+    earliestMs !== undefined && value.getTime() >= earliestMs + DAY_MS,
+  );
+
+  function changeDate(date: Date) {
+    setIsDateFixed(true);
+    field.onChange(date);
+  }
+
+  function changeTime(time: Date) {
+    field.onChange(
+      isDateFixed || earliestMs === undefined
+        ? time
+        : resolveNextClockTime(time, earliestMs),
+    );
+  }
 
   return (
     <View>
@@ -41,15 +67,15 @@ export function DateTimeField<Values extends FieldValues, Output>({
             accessibilityLabel={formatMessage(messages.common.dateOfField, {
               label,
             })}
-            value={field.value}
-            onChange={field.onChange}
+            value={value}
+            onChange={changeDate}
           />
         )}
         <DateTimePicker
           mode="time"
           accessibilityLabel={label}
-          value={field.value}
-          onChange={field.onChange}
+          value={value}
+          onChange={changeTime}
         />
       </View>
       <FieldError message={fieldState.error?.message} />

@@ -16,6 +16,8 @@ type Props<Values extends FieldValues, Output> = {
   subtitle?: string;
   headerAction?: ReactNode;
   submitLabel?: string;
+  /** Closing would lose a change that is not in `form`. */
+  hasPendingChange?: boolean;
   onSubmit: (output: Output) => void;
   children: ReactNode;
 };
@@ -24,6 +26,7 @@ type Props<Values extends FieldValues, Output> = {
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel = messages.common.save,
+  hasPendingChange = false,
   onSubmit,
   children,
   ...layoutProps
@@ -42,7 +45,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 
   return (
     <SheetLayout
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={isDirty || hasPendingChange}
       footer={<ActionButton isLarge label={submitLabel} onPress={submitForm} />}
       {...layoutProps}>
       <FormProvider {...form}>{children}</FormProvider>

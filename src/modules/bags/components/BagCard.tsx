@@ -4,6 +4,7 @@ import {Glyph} from '@components/Glyph';
 import {useSheet} from '@components/sheet/useSheet';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {messages} from '@locales/messages';
 import type {Bed} from '@modules/beds/types';
 import {describeBagContents} from '../helpers/describeBag';
@@ -18,6 +19,8 @@ import {NextBagSheet} from './NextBagSheet';
 
 /** Keeps a long drug name, which cannot wrap, inside the card. */
 const MAX_NAME_SCALE = 1.5;
+/** Above this text scale, a label no longer fits a third of the card. */
+const MAX_EQUAL_BUTTON_SCALE = 1.15;
 
 /** The actions whose sheets differ between drips and CRRT bags. */
 export type BagActions = {
@@ -30,6 +33,7 @@ type Props = BagActions & {bag: Bag; bed: Bed; isPressable: boolean};
 export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
   const {openSheet} = useSheet();
   const {changeRate} = useBagChange(bag);
+  const isLargeText = useIsLargeText(MAX_EQUAL_BUTTON_SCALE);
   const isPaused = bag.rateMlH === 0;
 
   /** Ignores a press that ends a swipe, or that lands on a neighbouring card. */
@@ -101,7 +105,9 @@ export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
             key={index}
             aria-label={`${label}, ${bag.name}`}
             onPress={guardPress(onPress)}
-            className="min-h-12 min-w-20 grow items-center justify-center rounded-button bg-raised px-2">
+            className={`min-h-12 grow items-center justify-center rounded-button bg-raised px-2 ${
+              isLargeText ? '' : 'basis-0'
+            }`}>
             <Typography variant="labelLarge">{label}</Typography>
           </Touchable>
         ))}

@@ -1,10 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {Glyph} from '@components/Glyph';
-import {ListRow} from '@components/ListRow';
 import {Panel} from '@components/Panel';
 import {useSheet} from '@components/sheet/useSheet';
 import {Touchable} from '@components/Touchable';
@@ -28,9 +26,15 @@ export function BagSection({bed, kind, onAdd, ...actions}: Props) {
   const {activeIndex, positionKey, setActiveId, jumpToBag} = useActiveBag(bags);
 
   if (bags.length === 0) {
+    const {title, detail} = messages.bags.empty[kind];
     return (
-      <Panel className="gap-2 px-4 pb-4 pt-2">
-        <ListRow icon={Droplet} {...messages.bags.empty[kind]} />
+      <Panel className="flex-row flex-wrap items-center gap-3 px-4 py-3">
+        <View className="shrink grow basis-36">
+          <Typography variant="titleMedium">{title}</Typography>
+          <Typography variant="bodyMedium" color="muted">
+            {detail}
+          </Typography>
+        </View>
         <ActionButton
           icon={Plus}
           label={messages.bags.addBag}

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {ChoiceGroup} from '@components/ChoiceGroup';
-import {FieldRow} from '@components/form/FieldRow';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {FormSheet} from '@components/sheet/FormSheet';
@@ -63,7 +63,7 @@ export function CrrtBagSheet({bed, bag}: {bed: Bed; bag?: Bag}) {
         />
       )}
       <TextField control={control} name="name" label={fields.name} />
-      <FieldRow>
+      <FieldGrid>
         <NumberField
           control={control}
           name="volume"
@@ -78,7 +78,7 @@ export function CrrtBagSheet({bed, bag}: {bed: Bed; bag?: Bag}) {
             unit="mL/h"
           />
         )}
-      </FieldRow>
+      </FieldGrid>
       <HungAtField bag={bag} />
     </FormSheet>
   );

@@ -1,8 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useForm, useWatch} from 'react-hook-form';
-import {DateTimeField} from '@components/form/DateTimeField';
-import {FieldRow} from '@components/form/FieldRow';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
 import {Notice} from '@components/Notice';
 import {FormSheet} from '@components/sheet/FormSheet';
@@ -18,6 +17,7 @@ import {formatRate} from '../helpers/formatInfusion';
 import {createNextBagSchema} from '../helpers/nextBagForm';
 import {useBagChange} from '../hooks/useBagChange';
 import type {Bag} from '../types';
+import {HungAtField} from './HungAtField';
 
 const {fields, next} = messages.bags;
 
@@ -43,7 +43,7 @@ export function NextBagSheet({bag, bed}: {bag: Bag; bed: Bed}) {
       subtitle={`${bag.name} · ${bed.label}`}
       submitLabel={next.submit}
       onSubmit={hangNextBag}>
-      <FieldRow>
+      <FieldGrid>
         {bag.concentration && (
           <NumberField
             control={control}
@@ -58,16 +58,11 @@ export function NextBagSheet({bag, bed}: {bag: Bag; bed: Bed}) {
           label={fields.volume}
           unit="mL"
         />
-      </FieldRow>
+      </FieldGrid>
       {nextBag && (
         <RatePreview bag={bag} nextBag={applyNextBag(bag, nextBag)} bed={bed} />
       )}
-      <DateTimeField
-        control={control}
-        name="hungAt"
-        label={fields.hungAt}
-        hasDate
-      />
+      <HungAtField />
     </FormSheet>
   );
 }

@@ -16,7 +16,7 @@ import {
 } from './formatInfusion';
 
 /** Within one shift of now, a clock time needs no day. */
-const SHIFT_MS = 12 * HOUR_MS;
+export const SHIFT_MS = 12 * HOUR_MS;
 
 /** The wording for a bag that empties, or for one that fills. */
 export function getFlowMessages(bag: Pick<Bag, 'isEffluent'>) {

@@ -2,6 +2,7 @@ import {useShowToast} from '@components/ToastProvider';
 import {formatMessage} from '@helpers/formatMessage';
 import {useServices} from '@hooks/useServices';
 import {messages} from '@locales/messages';
+import {applyNextBag} from '../helpers/bagTransitions';
 import {formatRate} from '../helpers/formatInfusion';
 import type {Bag, NextBag} from '../types';
 import {useBagStore} from './useBagStore';
@@ -33,7 +34,9 @@ export function useBagChange(bag: Bag) {
     },
     hangNextBag(nextBag: NextBag) {
       bagStore.hangNextBag(bag.id, nextBag);
-      confirmChange(toasts.nextBag);
+      const {rateMlH} = applyNextBag(bag, nextBag);
+      const template = rateMlH > 0 ? toasts.nextBag : toasts.nextBagPaused;
+      confirmChange(template, formatRate(rateMlH));
     },
     correctVolume(remainingMl: number) {
       bagStore.correctVolume(bag.id, remainingMl);

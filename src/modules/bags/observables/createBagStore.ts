@@ -15,7 +15,7 @@ import {
   createBag,
 } from '../helpers/bagTransitions';
 import {findBagDose} from '../helpers/calculateDose';
-import {getBagAlerts} from '../helpers/getBagAlerts';
+import {deriveBagAlerts} from '../helpers/deriveBagAlerts';
 import {
   bagSchema,
   type Bag,
@@ -53,7 +53,7 @@ export function createBagStore({
   combineLatest([bags$, bedStore.beds$, settingsStore.settings$])
     .pipe(
       map(([bags, beds, settings]) =>
-        getBagAlerts(bags, beds, settings.bagWarningMin),
+        deriveBagAlerts(bags, beds, settings.bagWarningMin),
       ),
     )
     .subscribe(alerts$);

@@ -1,9 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {FormProvider, useForm} from 'react-hook-form';
-import {ActionButton} from '@components/ActionButton';
+import {useForm} from 'react-hook-form';
 import {NumberField} from '@components/form/NumberField';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {formatDueTime} from '@helpers/formatDueTime';
 import {formatMessage} from '@helpers/formatMessage';
 import {formatNumberInput, formatQuantity} from '@helpers/formatNumber';
@@ -15,11 +13,12 @@ import {balanceFormSchema} from '../helpers/formSchemas';
 import {
   applyBalanceUpdate,
   getGivenVolumeIds,
+  getOpenVolumes,
 } from '../helpers/planTransitions';
 import type {ActivePlan} from '../types';
 import {IncludedVolumesField} from './IncludedVolumesField';
-import {Caption} from './PlanPanel';
-import {BalanceFields} from './SignedFields';
+import {Caption} from './Caption';
+import {BalanceSignField} from './BalanceSignField';
 
 const {balanceSheet: text, fields} = messages.crrt;
 
@@ -34,9 +33,10 @@ type Props = {
 /** Takes the current balance, and asks which volumes and downtime it now includes. */
 export function BalanceSheet({bed, plan, hasPendingChange, onSave}: Props) {
   const {clock} = useServices();
-  const {closeSheet} = useSheet();
   const {balanceToDateMl, balanceRecordedAt, downtimeMin} = plan.window;
   const nowMs = clock.getNowMs();
+  // The keyboard would hide the questions below the balance.
+  const hasQuestions = downtimeMin > 0 || getOpenVolumes(plan).length > 0;
   const form = useForm({
     resolver: zodResolver(balanceFormSchema),
     defaultValues: {
@@ -46,41 +46,45 @@ export function BalanceSheet({bed, plan, hasPendingChange, onSave}: Props) {
     },
   });
 
-  const saveBalance = form.handleSubmit(update => {
-    onSave(applyBalanceUpdate(plan, update, clock.getNowMs()));
-    closeSheet();
-  });
-
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={hasPendingChange ? text.titleBeforeChange : text.title}
       subtitle={formatMessage(text.previous, {
         bed: bed.label,
         balance: formatSignedMl(balanceToDateMl),
         time: formatDueTime(balanceRecordedAt.epochMs, nowMs),
       })}
-      hasUnsavedChanges={form.formState.isDirty || hasPendingChange}
-      footer={<ActionButton isLarge label={text.save} onPress={saveBalance} />}>
-      <FormProvider {...form}>
-        <BalanceFields label={text.balanceField} />
-        <Caption>{fields.balanceHint}</Caption>
-        <IncludedVolumesField plan={plan} label={text.volumes} nowMs={nowMs} />
-        {downtimeMin > 0 && (
-          <>
-            <NumberField
-              control={form.control}
-              name="downtimeMin"
-              label={text.downtimeField}
-              unit="min"
-            />
-            <Caption>
-              {formatMessage(text.downtimeHint, {
-                downtime: formatQuantity(downtimeMin, 'min'),
-              })}
-            </Caption>
-          </>
-        )}
-      </FormProvider>
-    </SheetLayout>
+      submitLabel={text.save}
+      hasPendingChange={hasPendingChange}
+      onSubmit={update =>
+        onSave(applyBalanceUpdate(plan, update, clock.getNowMs()))
+      }>
+      <BalanceSignField />
+      <NumberField
+        control={form.control}
+        name="balance.amount"
+        label={text.balanceField}
+        unit="mL"
+        autoFocus={!hasQuestions}
+      />
+      <Caption>{fields.balanceHint}</Caption>
+      <IncludedVolumesField plan={plan} label={text.volumes} nowMs={nowMs} />
+      {downtimeMin > 0 && (
+        <>
+          <NumberField
+            control={form.control}
+            name="downtimeMin"
+            label={text.downtimeField}
+            unit="min"
+          />
+          <Caption>
+            {formatMessage(text.downtimeHint, {
+              downtime: formatQuantity(downtimeMin, 'min'),
+            })}
+          </Caption>
+        </>
+      )}
+    </FormSheet>
   );
 }

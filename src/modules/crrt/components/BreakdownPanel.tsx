@@ -5,7 +5,8 @@ import {messages} from '@locales/messages';
 import {getBreakdownRows, type BreakdownRow} from '../helpers/getBreakdownRows';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import {usePlanPreview} from '../hooks/usePlanPreview';
-import {Caption, PlanPanel} from './PlanPanel';
+import {Caption} from './Caption';
+import {PlanPanel} from './PlanPanel';
 
 const {breakdown: text} = messages.crrt;
 

@@ -5,10 +5,10 @@ import {messages} from '@locales/messages';
 import {getBagStatus} from '@modules/bags/helpers/bagStatus';
 import {describeBagStatus} from '@modules/bags/helpers/describeBag';
 import type {Bag} from '@modules/bags/types';
-import {formatRate} from '../helpers/formatCrrt';
+import {formatRate} from '@modules/bags/helpers/formatInfusion';
 import {setDripCounted} from '../helpers/planTransitions';
 import type {PlanEditor} from '../hooks/usePlanEditor';
-import {Caption} from './PlanPanel';
+import {Caption} from './Caption';
 
 const {io: text} = messages.crrt;
 

@@ -1,6 +1,4 @@
 import {FormProvider} from 'react-hook-form';
-import {Divider} from 'react-native-paper';
-import {NumberField} from '@components/form/NumberField';
 import {Panel} from '@components/Panel';
 import {formatDueTime} from '@helpers/formatDueTime';
 import {formatQuantity} from '@helpers/formatNumber';
@@ -8,9 +6,9 @@ import {messages} from '@locales/messages';
 import {formatSignedMl} from '../helpers/formatCrrt';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import type {CrrtWindow} from '../types';
-import {FieldGrid} from './FieldGrid';
-import {Caption} from './PlanPanel';
-import {BalanceFields, GoalFields} from './SignedFields';
+import {FieldGrid} from '@components/form/FieldGrid';
+import {Caption} from './Caption';
+import {WindowFields} from './WindowFields';
 import {ValueTile} from './ValueTile';
 import {WindowEndRow} from './WindowEndRow';
 
@@ -25,36 +23,20 @@ export function GoalPanel({editor}: {editor: PlanEditor}) {
   return (
     <FormProvider {...form}>
       <Panel className="gap-3 p-4">
-        <GoalFields />
-        {plan.window ? (
-          <ValueTile
-            label={text.balance}
-            value={formatSignedMl(plan.window.balanceToDateMl)}
-            actionLabel={messages.crrt.result.updateAction.label}
-            onPress={refreshPlan}
-          />
-        ) : (
-          <>
-            <Divider />
-            <BalanceFields label={text.balance} />
-            <Caption>{text.balanceHint}</Caption>
-            <Divider />
-          </>
-        )}
-        <FieldGrid>
-          <NumberField
-            control={form.control}
-            name="hoursLeft"
-            label={text.hoursLeft}
-            unit="h"
-          />
-          <NumberField
-            control={form.control}
-            name="downtimeMin"
-            label={text.downtime}
-            unit="min"
-          />
-        </FieldGrid>
+        <WindowFields
+          balanceLabel={text.balance}
+          balanceHint={text.balanceHint}
+          savedBalance={
+            plan.window && (
+              <ValueTile
+                label={text.balance}
+                value={formatSignedMl(plan.window.balanceToDateMl)}
+                actionHint={messages.crrt.balanceSheet.title}
+                onPress={refreshPlan}
+              />
+            )
+          }
+        />
         <WindowEndRow editor={editor} />
       </Panel>
     </FormProvider>

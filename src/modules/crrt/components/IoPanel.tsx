@@ -17,9 +17,10 @@ import {ioLinesSchema} from '../helpers/formSchemas';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import type {IoDirection} from '../types';
 import {DripSwitches} from './DripSwitches';
-import {FieldGrid} from './FieldGrid';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NamedLineSheet} from './NamedLineSheet';
-import {Caption, PlanPanel} from './PlanPanel';
+import {Caption} from './Caption';
+import {PlanPanel} from './PlanPanel';
 import {ValueTile} from './ValueTile';
 
 const {io: text} = messages.crrt;
@@ -47,6 +48,7 @@ export function IoPanel({editor}: {editor: PlanEditor}) {
         name={`ioLines.${line.index}.rateMlH`}
         label={getIoLabel(line)}
         unit="mL/h"
+        placeholder="0"
       />
     );
   }

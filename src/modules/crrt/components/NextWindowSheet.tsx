@@ -1,8 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {Divider} from 'react-native-paper';
-import {FieldRow} from '@components/form/FieldRow';
-import {NumberField} from '@components/form/NumberField';
 import {FormSheet} from '@components/sheet/FormSheet';
 import {formatMessage} from '@helpers/formatMessage';
 import {useServices} from '@hooks/useServices';
@@ -12,10 +9,9 @@ import {createGoalValues, nextWindowFormSchema} from '../helpers/formSchemas';
 import {applyNextWindow, getGivenVolumeIds} from '../helpers/planTransitions';
 import type {ActivePlan} from '../types';
 import {IncludedVolumesField} from './IncludedVolumesField';
-import {Caption} from './PlanPanel';
-import {BalanceFields, GoalFields} from './SignedFields';
+import {WindowFields} from './WindowFields';
 
-const {nextWindow: text, fields} = messages.crrt;
+const {nextWindow: text} = messages.crrt;
 
 type Props = {bed: Bed; plan: ActivePlan; onSave: (plan: ActivePlan) => void};
 
@@ -27,7 +23,7 @@ export function NextWindowSheet({bed, plan, onSave}: Props) {
       goal: createGoalValues(plan.window.goalNetMl),
       balance: {sign: null, amount: '0'},
       // The previous length is no default: that plan may have begun mid-window.
-      windowHours: '',
+      hoursLeft: '',
       downtimeMin: '0',
       includedVolumeIds: getGivenVolumeIds(plan),
     },
@@ -42,24 +38,10 @@ export function NextWindowSheet({bed, plan, onSave}: Props) {
       onSubmit={nextWindow =>
         onSave(applyNextWindow(plan, nextWindow, clock.getNowMs()))
       }>
-      <GoalFields />
-      <FieldRow>
-        <NumberField
-          control={form.control}
-          name="windowHours"
-          label={fields.hoursLeft}
-          unit="h"
-        />
-        <NumberField
-          control={form.control}
-          name="downtimeMin"
-          label={fields.downtime}
-          unit="min"
-        />
-      </FieldRow>
-      <Divider />
-      <BalanceFields label={text.balanceField} />
-      <Caption>{text.balanceHint}</Caption>
+      <WindowFields
+        balanceLabel={text.balanceField}
+        balanceHint={text.balanceHint}
+      />
       <IncludedVolumesField
         plan={plan}
         label={text.volumes}

@@ -23,11 +23,3 @@ export function PlanPanel({title, accessory, children}: Props) {
     </Panel>
   );
 }
-
-export function Caption({children}: {children: string}) {
-  return (
-    <Typography variant="bodyMedium" color="muted">
-      {children}
-    </Typography>
-  );
-}

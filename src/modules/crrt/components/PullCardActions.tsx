@@ -23,7 +23,7 @@ export const PullCardActions = memo(function PullCardActionsView({
             icon={Undo}
             color={color}
             label={discardChanges}
-            onPress={editor.discardForm}
+            onPress={editor.confirmDiscard}
           />
         )}
         <ActionButton

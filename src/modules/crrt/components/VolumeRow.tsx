@@ -43,6 +43,7 @@ export function VolumeRow({volume, window, nowMs, onEdit, onGiven}: Props) {
           accessibilityHint={text.edit}
           onPress={onEdit}
           {...STATE_STYLES[getVolumeState(volume, window, nowMs)]}>
+          {/* Null omits the chevron, whose space the button takes. */}
           {volume.status === 'pending' ? null : undefined}
         </ListRow>
       </View>

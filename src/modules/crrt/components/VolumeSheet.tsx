@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {ActionButton} from '@components/ActionButton';
 import {ChoiceField} from '@components/form/ChoiceField';
-import {DueTimeField} from '@components/form/DueTimeField';
+import {DateTimeField} from '@components/form/DateTimeField';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
@@ -110,10 +110,11 @@ export function VolumeSheet({volume, onChangePlan}: Props) {
         label={text.volumeField}
         unit="mL"
       />
-      <DueTimeField
+      <DateTimeField
         control={control}
         name="dueAt"
         label={text.dueField}
+        hasDate
         earliestMs={nowMs - RECENT_PAST_MS}
       />
       <TextField control={control} name="name" label={text.nameField} />

@@ -8,7 +8,8 @@ import {putVolume} from '../helpers/planTransitions';
 import {useCrrtStore} from '../hooks/useCrrtStore';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import type {ScheduledVolume} from '../types';
-import {Caption, PlanPanel} from './PlanPanel';
+import {Caption} from './Caption';
+import {PlanPanel} from './PlanPanel';
 import {VolumeRow} from './VolumeRow';
 import {VolumeSheet} from './VolumeSheet';
 
@@ -34,7 +35,18 @@ export function VolumesPanel({editor}: {editor: PlanEditor}) {
   }
 
   return (
-    <PlanPanel title={text.title}>
+    <PlanPanel
+      title={text.title}
+      accessory={
+        <ActionButton
+          variant="text"
+          icon={Plus}
+          label={messages.common.add}
+          aria-label={text.add}
+          onPress={() => openVolume()}
+          className="-my-3 -mr-3"
+        />
+      }>
       {plan.scheduledVolumes.length === 0 ? (
         <Caption>{text.empty}</Caption>
       ) : (
@@ -51,12 +63,6 @@ export function VolumesPanel({editor}: {editor: PlanEditor}) {
           ))}
         </View>
       )}
-      <ActionButton
-        variant="tonal"
-        icon={Plus}
-        label={text.add}
-        onPress={() => openVolume()}
-      />
     </PlanPanel>
   );
 }

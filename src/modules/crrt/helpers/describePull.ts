@@ -4,7 +4,8 @@ import {formatNumber} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
 import type {ActivePlan} from '../types';
 import type {PullCalculation} from './calculatePull';
-import {formatHours, formatMl, formatRate, formatSignedMl} from './formatCrrt';
+import {formatRate} from '@modules/bags/helpers/formatInfusion';
+import {formatHours, formatMl, formatSignedMl} from './formatCrrt';
 import type {PullResult} from './getPullResult';
 
 const {result: text} = messages.crrt;

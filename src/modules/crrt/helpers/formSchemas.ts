@@ -15,13 +15,20 @@ const MAX_WINDOW_HOURS = 72;
 const MAX_NAME_LENGTH = 40;
 const RATE_RULES = {min: 0, max: 2000, unit: 'mL/h'};
 
+const goalAmountSchema = createNumberSchema({max: 20_000, unit: 'mL'});
+
 /** Converts a direction and an amount to a signed volume. */
 export const goalSchema = z
   .discriminatedUnion('direction', [
     z.object({direction: z.literal('even'), amount: z.string()}),
+    z.object({direction: z.literal('gain'), amount: goalAmountSchema}),
     z.object({
-      direction: z.enum(['remove', 'gain']),
-      amount: createNumberSchema({max: 20_000, unit: 'mL'}),
+      direction: z.literal('remove'),
+      // An order reads "goal −1000". That minus sign agrees with the direction.
+      amount: z
+        .string()
+        .transform(text => text.replace(/^\s*[-−]/, ''))
+        .pipe(goalAmountSchema),
     }),
   ])
   .transform(goal => {
@@ -30,7 +37,7 @@ export const goalSchema = z
     }
     return goal.direction === 'remove' ? -goal.amount : goal.amount;
   });
-export type GoalValues = z.input<typeof goalSchema>;
+type GoalValues = z.input<typeof goalSchema>;
 
 export function createGoalValues(goalNetMl: number): GoalValues {
   return goalNetMl === 0
@@ -58,7 +65,13 @@ export const balanceSchema = z
     // Subtracting from 0 avoids a negative zero.
     return sign === 'negative' ? 0 - amount : amount;
   });
-export type BalanceValues = z.input<typeof balanceSchema>;
+/** The fields that the plan form and the next-window form share. */
+export type WindowValues = {
+  goal: GoalValues;
+  balance: z.input<typeof balanceSchema>;
+  hoursLeft: string;
+  downtimeMin: string;
+};
 
 export const hoursLeftSchema = createNumberSchema({
   min: 0,
@@ -103,12 +116,13 @@ export const nextWindowFormSchema = z
   .object({
     goal: goalSchema,
     balance: balanceSchema,
-    windowHours: createNumberSchema({max: MAX_WINDOW_HOURS, unit: 'h'}),
+    hoursLeft: createNumberSchema({max: MAX_WINDOW_HOURS, unit: 'h'}),
     downtimeMin: downtimeSchema,
     includedVolumeIds: z.array(z.string()),
   })
-  .transform(({goal, balance, ...nextWindow}) => ({
+  .transform(({goal, balance, hoursLeft, ...nextWindow}) => ({
     ...nextWindow,
+    windowHours: hoursLeft,
     goalNetMl: goal,
     balanceToDateMl: balance,
   }));

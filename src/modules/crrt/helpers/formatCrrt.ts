@@ -1,5 +1,5 @@
 import {formatMessage} from '@helpers/formatMessage';
-import {formatNumber, formatQuantity} from '@helpers/formatNumber';
+import {formatQuantity} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
 import type {IoItem, ScheduledVolume} from '../types';
 
@@ -10,21 +10,10 @@ export function formatMl(volumeMl: number): string {
   return formatQuantity(volumeMl, 'mL', 0);
 }
 
-/** `+300`, `−1,500` or `0`. */
-export function formatSigned(value: number, fractionDigits?: number): string {
-  const magnitude = formatNumber(Math.abs(value), fractionDigits);
-  if (value === 0) {
-    return magnitude;
-  }
-  return `${value > 0 ? '+' : '−'}${magnitude}`;
-}
-
+/** `+300 mL`, `−1,500 mL` or `0 mL`. */
 export function formatSignedMl(volumeMl: number): string {
-  return `${formatSigned(volumeMl, 0)} mL`;
-}
-
-export function formatRate(rateMlH: number): string {
-  return formatQuantity(rateMlH, 'mL/h', 1);
+  const magnitude = formatMl(Math.abs(volumeMl));
+  return volumeMl === 0 ? magnitude : `${volumeMl > 0 ? '+' : '−'}${magnitude}`;
 }
 
 export function formatHours(hours: number): string {

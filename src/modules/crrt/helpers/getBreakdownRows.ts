@@ -4,13 +4,8 @@ import {formatClockTime} from '@helpers/formatTimestamp';
 import {messages} from '@locales/messages';
 import type {CrrtWindow} from '../types';
 import type {PullCalculation} from './calculatePull';
-import {
-  formatGoal,
-  formatHours,
-  formatMl,
-  formatRate,
-  formatSignedMl,
-} from './formatCrrt';
+import {formatRate} from '@modules/bags/helpers/formatInfusion';
+import {formatGoal, formatHours, formatMl, formatSignedMl} from './formatCrrt';
 
 const {breakdown: text} = messages.crrt;
 

@@ -47,11 +47,15 @@ export function usePlanEditor(bed: Bed) {
     );
   }
 
+  function resetForm(savedPlan: CrrtPlan) {
+    store.drafts.delete(bed.id);
+    form.reset(createPlanFormValues(savedPlan));
+    Keyboard.dismiss();
+  }
+
   function commitPlan(nextPlan: CrrtPlan) {
     store.savePlan(nextPlan);
-    store.drafts.delete(bed.id);
-    form.reset(createPlanFormValues(nextPlan));
-    Keyboard.dismiss();
+    resetForm(nextPlan);
   }
 
   function askForBalance(nextPlan: ActivePlan, hasPendingChange: boolean) {
@@ -101,7 +105,17 @@ export function usePlanEditor(bed: Bed) {
         : commitPlan(typedPlan),
     ),
 
-    discardForm: () => form.reset(createPlanFormValues(plan)),
+    confirmDiscard() {
+      const {title, confirm} = messages.common.discard;
+      openSheet(
+        <ConfirmationSheet
+          title={title}
+          detail={messages.crrt.discardDetail}
+          confirmLabel={confirm}
+          onConfirm={() => resetForm(store.getPlan(bed.id))}
+        />,
+      );
+    },
 
     /** Saves a change made outside the form and closes its sheet, or asks for the balance first. */
     changePlan(applyChange: (savedPlan: CrrtPlan) => CrrtPlan) {

@@ -1,5 +1,5 @@
 import {useController, useFormContext} from 'react-hook-form';
-import {FieldRow} from '@components/form/FieldRow';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
 import {messages} from '@locales/messages';
 import {AMOUNT_UNITS} from '@modules/bags/types';
@@ -21,7 +21,7 @@ export function ConcentrationFields({placeholder}: {placeholder?: string}) {
 
   return (
     <>
-      <FieldRow widthRatios={[3, 2]}>
+      <FieldGrid isFirstWide>
         <NumberField
           control={control}
           name="amount"
@@ -35,7 +35,7 @@ export function ConcentrationFields({placeholder}: {placeholder?: string}) {
           label={messages.bags.fields.volume}
           unit="mL"
         />
-      </FieldRow>
+      </FieldGrid>
       {unitPicker.choices}
     </>
   );

@@ -12,8 +12,8 @@ export function DoseUnitRow({unit, onChange}: Props) {
   const unitPicker = useUnitPicker({label, units: DOSE_UNITS, unit, onChange});
   return (
     <>
-      <View className="flex-row items-center justify-between gap-2 px-3 py-3">
-        <Typography color="muted" className="shrink">
+      <View className="flex-row items-center justify-between gap-2 rounded-button border border-outline px-3 py-3">
+        <Typography variant="bodyMedium" color="muted" className="shrink">
           {label}
         </Typography>
         {unitPicker.button}

@@ -1,6 +1,6 @@
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {FieldRow} from '@components/form/FieldRow';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
 import {messages} from '@locales/messages';
 import {DOSE_UNIT_PARTS} from '@modules/bags/helpers/doseUnits';
@@ -43,7 +43,7 @@ export function InfusionFields({
 
   return (
     <View className="gap-2">
-      <FieldRow widthRatios={[3, 2]}>
+      <FieldGrid isFirstWide>
         {!isRateFixed && (
           <NumberField
             key={entryMode}
@@ -62,7 +62,7 @@ export function InfusionFields({
             unit="kg"
           />
         )}
-      </FieldRow>
+      </FieldGrid>
       {isByDose && unitPicker.choices}
       <ConcentrationFields
         placeholder={isPlainFluid ? fields.noDrug : undefined}

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import {useForm, useWatch} from 'react-hook-form';
-import {FieldRow} from '@components/form/FieldRow';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
@@ -83,7 +83,7 @@ export function PresetSheet({preset}: {preset?: DripPreset}) {
       />
       <ConcentrationFields />
       <DoseUnitRow unit={doseUnit} onChange={selectDoseUnit} />
-      <FieldRow>
+      <FieldGrid>
         {(['min', 'max'] as const).map(name => (
           <NumberField
             key={name}
@@ -93,7 +93,7 @@ export function PresetSheet({preset}: {preset?: DripPreset}) {
             placeholder={fields.noLimit}
           />
         ))}
-      </FieldRow>
+      </FieldGrid>
     </FormSheet>
   );
 }

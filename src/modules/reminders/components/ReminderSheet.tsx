@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {ChoiceGroup} from '@components/ChoiceGroup';
 import {ChoiceField} from '@components/form/ChoiceField';
-import {DueTimeField} from '@components/form/DueTimeField';
+import {DateTimeField} from '@components/form/DateTimeField';
 import {TextField} from '@components/form/TextField';
 import {GlyphButton} from '@components/GlyphButton';
 import {FormSheet} from '@components/sheet/FormSheet';
@@ -102,10 +102,11 @@ export function ReminderSheet({bed, reminder}: Props) {
           })
         }
       />
-      <DueTimeField
+      <DateTimeField
         control={control}
         name="dueAt"
         label={text.dueField}
+        hasDate
         earliestMs={floorToMinute(nowMs)}
       />
       <ChoiceField

@@ -11,10 +11,10 @@ import {
 } from '@modules/crrt/helpers/describePull';
 import {describeVolumeStatus} from '@modules/crrt/helpers/describeVolumeStatus';
 import {sumDripRates} from '@modules/crrt/helpers/dripIntake';
+import {formatRate} from '@modules/bags/helpers/formatInfusion';
 import {
   describeVolume,
   formatGoal,
-  formatRate,
   formatSignedMl,
   getIoLabel,
 } from '@modules/crrt/helpers/formatCrrt';

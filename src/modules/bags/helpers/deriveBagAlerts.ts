@@ -7,7 +7,7 @@ import {getFinishAtMs} from './bagStatus';
 import {describeFinishTime, getFlowMessages} from './describeBag';
 
 /** One alert for each bag that is not paused, `warningMin` before it finishes. */
-export function getBagAlerts(
+export function deriveBagAlerts(
   bags: readonly Bag[],
   beds: readonly Bed[],
   warningMin: number,
