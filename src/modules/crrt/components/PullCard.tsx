@@ -5,6 +5,7 @@ import {
   Typography,
   type TextVariant,
 } from '@components/Typography';
+import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {useSettings} from '@modules/settings/hooks/useSettings';
 import {getPullCardContent} from '../helpers/getPullCardContent';
@@ -43,9 +44,10 @@ function getValueVariant(
 /** The pinned result. With the keyboard open it shrinks, and keeps the pull and its warning. */
 export function PullCard({editor}: {editor: PlanEditor}) {
   const isCompact = useKeyboardState(state => state.isVisible);
+  const isDirty = useSubjectValue(editor.isDirty$);
   const {tone, status, pull, title, detail, warning} = getPullCardContent(
     usePlanPreview(editor),
-    {...editor, limitMlKgH: useSettings().crrtPullLimitMlKgH},
+    {...editor, isDirty, limitMlKgH: useSettings().crrtPullLimitMlKgH},
   );
   const {className, color} = TONE_STYLES[tone];
   const hasPull = pull !== undefined;
@@ -74,7 +76,7 @@ export function PullCard({editor}: {editor: PlanEditor}) {
               aria-label={title ?? `${text.title}: ${pull} mL/h`}
               className="flex-1">
               <Typography
-                variant={getValueVariant(hasPull, isCompact, editor.isDirty)}
+                variant={getValueVariant(hasPull, isCompact, isDirty)}
                 maxFontSizeMultiplier={1}
                 color={color}
                 isTabular>

@@ -2,6 +2,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
 import {ActionButton} from '@components/ActionButton';
 import {GlyphButton} from '@components/GlyphButton';
+import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import type {ColorName} from '@styles/tokens';
 import type {PlanEditor} from '../hooks/usePlanEditor';
@@ -15,7 +16,8 @@ export const PullCardActions = memo(function PullCardActionsView({
   editor,
   color,
 }: Props) {
-  if (editor.isDirty) {
+  const isDirty = useSubjectValue(editor.isDirty$);
+  if (isDirty) {
     return (
       <>
         {editor.plan.window && (

@@ -5,6 +5,7 @@ import {formatMessage} from '@helpers/formatMessage';
 import {MINUTE_MS} from '@helpers/timeUnits';
 import {useNowMs} from '@hooks/useNowMs';
 import {useServices} from '@hooks/useServices';
+import {useSubjectSelector} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {useBedBags} from '@modules/bags/hooks/useBedBags';
 import type {Bed} from '@modules/beds/types';
@@ -32,13 +33,16 @@ export function usePlanEditor(bed: Bed) {
   const {openSheet, closeSheet} = useSheet();
   const plan = useCrrtPlan(bed.id);
   const drips = useBedBags(bed.id, 'drip');
-  const form = usePlanForm(plan);
-  const {isDirty} = form.formState;
+  const {form, isDirty$} = usePlanForm(plan);
 
   // Two anchors, so that the balance goes stale and the window ends on time.
   useNowMs(MINUTE_MS, plan.window?.endsAt.epochMs);
   const nowMs = useNowMs(MINUTE_MS, plan.window?.balanceRecordedAt.epochMs);
   const phase = plan.window && getWindowPhase(plan.window, nowMs);
+  const isLocked = useSubjectSelector(
+    isDirty$,
+    isDirty => (phase === 'stale' || phase === 'ended') && !isDirty,
+  );
 
   function needsBalance(candidate: CrrtPlan): candidate is ActivePlan {
     return (
@@ -92,10 +96,10 @@ export function usePlanEditor(bed: Bed) {
     drips,
     nowMs,
     phase,
-    isDirty,
+    isDirty$,
     dripRateMlH: sumDripRates(plan, drips, nowMs),
     /** Fields are read-only, and a tap on one calls `refreshPlan`. */
-    isLocked: (phase === 'stale' || phase === 'ended') && !isDirty,
+    isLocked,
     refreshPlan: phase === 'ended' ? startNextWindow : updateBalance,
     startNextWindow,
 

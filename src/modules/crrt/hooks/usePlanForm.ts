@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
+import {BehaviorSubject} from 'rxjs';
 import {useServices} from '@hooks/useServices';
 import {
   createPlanFormValues,
@@ -16,14 +17,24 @@ export type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanFormOutput>;
 const resolver = zodResolver(planFormSchema);
 
 /** The form over `plan`. It resets when the saved values change, and keeps a draft while unmounted. */
-export function usePlanForm(plan: CrrtPlan): PlanForm {
+export function usePlanForm(plan: CrrtPlan) {
   const {drafts} = useCrrtStore();
   const {clock} = useServices();
   const values = useMemo(() => createPlanFormValues(plan), [plan]);
-  const form = useForm({resolver, values, mode: 'onChange'});
-  const {getValues, reset, setValue, trigger, watch} = form;
-  const {isDirty} = form.formState;
+  const form: PlanForm = useForm({resolver, values, mode: 'onChange'});
+  const {getValues, reset, setValue, subscribe, trigger, watch} = form;
   const bedId = plan.id;
+
+  // Reading `formState.isDirty` here would render the whole tab on the first keystroke.
+  const [isDirty$] = useState(() => new BehaviorSubject(false));
+  useEffect(
+    () =>
+      subscribe({
+        formState: {isDirty: true},
+        callback: ({isDirty = false}) => isDirty$.next(isDirty),
+      }),
+    [isDirty$, subscribe],
+  );
 
   useEffect(() => {
     const draft = drafts.get(bedId);
@@ -36,11 +47,11 @@ export function usePlanForm(plan: CrrtPlan): PlanForm {
   useEffect(() => {
     drafts.delete(bedId);
     return () => {
-      if (isDirty) {
+      if (isDirty$.value) {
         drafts.set(bedId, getValues());
       }
     };
-  }, [bedId, drafts, getValues, isDirty]);
+  }, [bedId, drafts, getValues, isDirty$]);
 
   useEffect(() => {
     const subscription = watch((_, {name}) => {
@@ -51,5 +62,5 @@ export function usePlanForm(plan: CrrtPlan): PlanForm {
     return subscription.unsubscribe;
   }, [clock, setValue, watch]);
 
-  return form;
+  return {form, isDirty$};
 }

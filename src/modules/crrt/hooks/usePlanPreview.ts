@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useServices} from '@hooks/useServices';
+import {useSubjectValue} from '@hooks/useSubjectValue';
 import {previewPlan, type PlanPreview} from '../helpers/previewPlan';
 import type {PlanEditor} from './usePlanEditor';
 
@@ -7,7 +8,8 @@ import type {PlanEditor} from './usePlanEditor';
 export function usePlanPreview(editor: PlanEditor): PlanPreview {
   const {control, getValues} = editor.form;
   useWatch({control});
+  const isDirty = useSubjectValue(editor.isDirty$);
   // `editor.nowMs` can predate the keystroke that recorded the balance.
   const nowMs = useServices().clock.getNowMs();
-  return previewPlan(getValues(), {...editor, nowMs});
+  return previewPlan(getValues(), {...editor, isDirty, nowMs});
 }
