@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useMemo} from 'react';
+import {View, type ViewStyle} from 'react-native';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
 
@@ -8,6 +9,8 @@ export type ChoiceGroupProps<Value> = {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** Rows of this many chips, with less padding. Large text can still wrap them sooner. */
+  columnCount?: number;
   choices: readonly Choice<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -17,10 +20,20 @@ export type ChoiceGroupProps<Value> = {
 export function ChoiceGroup<Value>({
   label,
   isLabelHidden = false,
+  columnCount,
   choices,
   value,
   onChange,
 }: ChoiceGroupProps<Value>) {
+  // With the gaps, one more chip of this width does not fit in a row.
+  const chipStyle = useMemo<ViewStyle | undefined>(
+    () =>
+      columnCount === undefined
+        ? undefined
+        : {minWidth: `${100 / (columnCount + 1)}%`, paddingHorizontal: 4},
+    [columnCount],
+  );
+
   return (
     <View className="gap-2">
       {!isLabelHidden && (
@@ -39,6 +52,7 @@ export function ChoiceGroup<Value>({
               key={choice.label}
               role="radio"
               aria-checked={isSelected}
+              style={chipStyle}
               onPress={() => onChange(choice.value)}
               className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-button px-3 py-1 ${
                 isSelected ? 'bg-foreground' : 'bg-raised'

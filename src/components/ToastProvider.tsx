@@ -7,9 +7,9 @@ import {RADII} from '@styles/tokens';
 type Toast = {message: string; action?: {label: string; onPress: () => void}};
 
 const [ToastContext, useShowToast] =
-  createRequiredContext<(toast: Toast) => void>('ToastContext');
+  createRequiredContext<(toast: Toast | null) => void>('ToastContext');
 
-/** Returns a function that shows a short message, with an optional action such as Undo. */
+/** Returns a function that shows a short message, with an optional action such as Undo. Null hides it. */
 export {useShowToast};
 
 export function ToastProvider({children}: {children: ReactNode}) {

@@ -1,6 +1,15 @@
-import {screen} from '@testing-library/react-native';
-import {createRoscContent} from '@modules/codes/helpers/createContent';
-import {advanceClock, tapControl, typeText} from '../support/appDriver';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  createDrugContent,
+  createRoscContent,
+} from '@modules/codes/helpers/createContent';
+import {
+  advanceClock,
+  getControl,
+  runAction,
+  tapControl,
+  typeText,
+} from '../support/appDriver';
 import {getRowTexts, openCodeLog} from './openCodeLog';
 
 async function openForm(...menuPath) {
@@ -111,4 +120,41 @@ test('Back returns to the previous list', async () => {
   await openCodeLog();
   await openForm('Airway', 'Back');
   expect(screen.getByText('Other drug')).toBeOnTheScreen();
+});
+
+test('a double tap on "Add to log" adds one dose', async () => {
+  const app = await openCodeLog();
+  await openForm('Epinephrine');
+  const button = getControl('Add to log');
+
+  await runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(app.readStoredLog().events).toHaveLength(2);
+});
+
+test('a past dose near a logged one shows a warning', async () => {
+  await openCodeLog(code =>
+    code.tapEvent(250, createDrugContent('epinephrine', {dose: 1})),
+  );
+  await openForm('Epinephrine');
+  expect(screen.queryByText(/already logged/)).toBeNull();
+
+  await typeText('Time', '10:04');
+
+  expect(
+    screen.getByText('Epinephrine 1 mg is already logged at 10:04:10'),
+  ).toBeOnTheScreen();
+});
+
+test('the toast with Undo does not follow to Live Code', async () => {
+  await openCodeLog(undefined, {outcome: null});
+  await openForm('Epinephrine', 'Add to log');
+  expect(screen.getByText('Logged Epinephrine 1 mg')).toBeOnTheScreen();
+
+  await tapControl('Back');
+
+  expect(screen.queryByText('Logged Epinephrine 1 mg')).toBeNull();
 });

@@ -142,3 +142,38 @@ test('a drug from More takes the time of the tap on More', async () => {
   await tapControls('Other drugs', 'Lidocaine', 'Log Lidocaine 100 mg');
   expect(getLatestEntries()[0]).toBe('00:15, Lidocaine 100 mg, Tap');
 });
+
+test('a sheet warns that it adds a dose just after a tapped one', async () => {
+  await startCode();
+  await longPressControl('Epi');
+  await advanceSeconds(20);
+  await tapControl('Epi');
+  expect(screen.getByText('This adds another dose.')).toBeOnTheScreen();
+});
+
+test('a sheet that confirms a spoken dose has no warning', async () => {
+  await startCode();
+  await speakPhrase('epi is in');
+  await tapControl('Epi');
+  expect(screen.queryByText('This adds another dose.')).toBeNull();
+});
+
+test('a typed note warns of a dose that is already logged', async () => {
+  await startCode();
+  await longPressControl('Epi');
+  await tapControl('Note');
+  await typeText('Note', 'epi given');
+  expect(
+    screen.getByText('Epinephrine 1 mg is already logged at 10:00:00'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ["Lactated Ringer's", "Log Lactated Ringer's 1,000 mL"],
+  ['PRBC', 'Log PRBC'],
+])('switching the fluid to %s offers "%s"', async (fluid, buttonLabel) => {
+  await startCode();
+  await tapControl('Fluid');
+  await tapControl(fluid, 'radio');
+  expect(getControl(buttonLabel)).toBeOnTheScreen();
+});

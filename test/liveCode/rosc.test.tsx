@@ -64,8 +64,9 @@ test('"Lost pulse" is a re-arrest, after which ROSC can return', async () => {
 
 test('a double tap on "Lost pulse" does not log ROSC', async () => {
   await reachRosc();
-  await act(async () => fireEvent.press(getControl('Lost pulse')));
-  await runAction(() => fireEvent.press(getControl('ROSC')));
+  const button = getControl('Lost pulse');
+  await act(async () => fireEvent.press(button));
+  await runAction(() => fireEvent.press(button));
   expect(getLatestEntries()[0]).toMatch('Lost pulse');
 });
 

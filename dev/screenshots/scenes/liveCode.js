@@ -54,6 +54,9 @@ module.exports = async phone => {
   await phone.callControl('setWritesFailing', true);
   await phone.longPressControl('Calcium');
   await captureState('timerAndUnsaved');
+  await phone.longPressControl('Bicarb');
+  await tapControl('Undo');
+  await captureState('timerAndUndone');
   await phone.callControl('setWritesFailing', false);
 
   await tapControl('Pulse Check');
@@ -65,4 +68,6 @@ module.exports = async phone => {
 
   await advanceClock(3_900_000);
   await captureState('overOneHour');
+  await tapControl('Full log');
+  await captureState('fullLog');
 };

@@ -14,6 +14,7 @@ module.exports = async phone => {
   await tapControl('Start Code');
   await captureSheet('start', /^\d\d:\d\d$/);
   await phone.longPressControl('Epi');
+  await captureSheet('secondDose', 'Epi');
   await phone.advanceClock(190_000);
 
   await captureSheet('dose', 'Epi');

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {BehaviorSubject} from 'rxjs';
+import {BehaviorSubject, distinctUntilKeyChanged, filter, skip} from 'rxjs';
 import type {SheetControls} from './useSheet';
 
 export type SheetState = {
@@ -27,6 +27,11 @@ export function createSheetController() {
 
   const controls: SheetControls = {
     isSheetOpen$,
+    closings$: state$.pipe(
+      distinctUntilKeyChanged('phase'),
+      skip(1),
+      filter(({phase}) => phase === 'closed'),
+    ),
     openSheet(content) {
       hasUnsavedChanges = false;
       state$.next({

@@ -1,14 +1,14 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import {useFocusEffect} from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share-2';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
-import {EmptyState} from '@components/EmptyState';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
-import {ScreenHeader} from '@components/ScreenHeader';
+import {useShowToast} from '@components/ToastProvider';
 import {useSubjectSelector, useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
+import {UnavailableCode} from '@modules/codes/components/UnavailableCode';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {DebriefView} from '@modules/debrief/components/DebriefView';
@@ -43,6 +43,10 @@ function CodeLogContent({
 }: Pick<Props, 'navigation'> & {store: CodeLogStore}) {
   const code = useSubjectSelector(store.log$, log => log.code);
   const [tab, setTab] = useState<Tab>('log');
+  const showToast = useShowToast();
+
+  // A toast that outlived this screen would put its Undo over Live Code's Shock button.
+  useFocusEffect(useCallback(() => () => showToast(null), [showToast]));
 
   return (
     <>
@@ -70,17 +74,13 @@ function CodeLogContent({
 
 export function CodeLogScreen({navigation, route}: Props) {
   const store = useCodeLogStore(route.params.codeId);
-  const {header, title, detail} = text.unavailable;
 
   return (
     <ScreenFrame>
       {store ? (
         <CodeLogContent store={store} navigation={navigation} />
       ) : (
-        <>
-          <ScreenHeader title={header} onBack={navigation.goBack} />
-          <EmptyState icon={FileX} tone="muted" title={title} detail={detail} />
-        </>
+        <UnavailableCode onBack={navigation.goBack} />
       )}
     </ScreenFrame>
   );

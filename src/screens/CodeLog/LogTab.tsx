@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Panel} from '@components/Panel';
 import {useSheet} from '@components/sheet/useSheet';
 import {useSubjectValue} from '@hooks/useSubjectValue';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {isVoided} from '@modules/codes/helpers/eventPredicates';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {EditEventSheet} from './edit/EditEventSheet';
@@ -22,11 +23,13 @@ export function LogTab({store}: {store: CodeLogStore}) {
         return;
       }
       openSheet(
-        isVoided(event) ? (
-          <VoidedEventSheet store={store} event={event} />
-        ) : (
-          <EditEventSheet store={store} event={event} onDone={closeSheet} />
-        ),
+        <GuardedSheet>
+          {isVoided(event) ? (
+            <VoidedEventSheet store={store} event={event} />
+          ) : (
+            <EditEventSheet store={store} event={event} onDone={closeSheet} />
+          )}
+        </GuardedSheet>,
       );
     },
     [closeSheet, openSheet, store],

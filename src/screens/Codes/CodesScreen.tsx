@@ -12,6 +12,7 @@ import {formatMessage} from '@helpers/formatMessage';
 import {formatClockTime, formatIsoDate} from '@helpers/formatTimestamp';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {useActiveCode} from '@modules/codes/hooks/useActiveCode';
 import {useCodeStore} from '@modules/codes/hooks/useCodeStore';
 import type {Code} from '@modules/codes/types';
@@ -50,18 +51,20 @@ export function CodesScreen({navigation}: TabScreenProps<'Codes'>) {
   const confirmDeletion = useCallback(
     (code: Code) =>
       openSheet(
-        <ConfirmationSheet
-          title={formatMessage(text.deleteTitle, {
-            time: formatClockTime(code.startedAt),
-          })}
-          detail={
-            code.status === 'active'
-              ? text.deleteActiveDetail
-              : text.deleteDetail
-          }
-          confirmLabel={text.deleteConfirm}
-          onConfirm={() => codeStore.deleteCode(code.id)}
-        />,
+        <GuardedSheet>
+          <ConfirmationSheet
+            title={formatMessage(text.deleteTitle, {
+              time: formatClockTime(code.startedAt),
+            })}
+            detail={
+              code.status === 'active'
+                ? text.deleteActiveDetail
+                : text.deleteDetail
+            }
+            confirmLabel={text.deleteConfirm}
+            onConfirm={() => codeStore.deleteCode(code.id)}
+          />
+        </GuardedSheet>,
       ),
     [codeStore, openSheet],
   );

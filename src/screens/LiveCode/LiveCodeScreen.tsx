@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
-import {filter, merge, Subject} from 'rxjs';
+import {useCallback, useMemo} from 'react';
+import {distinctUntilChanged, filter, map, merge} from 'rxjs';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext} from '@components/Typography';
-import {DoubleTapGuard} from '@modules/codes/components/live/DoubleTapGuard';
+import {DoubleTapGuard} from '@modules/codes/components/DoubleTapGuard';
 import {EndCodeSheet} from '@modules/codes/components/live/EndCodeSheet';
 import {LatestEntries} from '@modules/codes/components/live/LatestEntries';
 import {QuickButtons} from '@modules/codes/components/live/QuickButtons';
@@ -58,24 +58,23 @@ function LiveCode({
 }: Pick<Props, 'navigation'> & {store: CodeLogStore}) {
   const {codeId} = store;
   const isCompact = useIsCompact();
-  const {recordedEvents$} = useCodeStore();
   const {isMicrophoneOn$} = useVoiceSession();
-  const {closeSheet} = useSheet();
+  const {closeSheet, closings$} = useSheet();
   const openSheet = useOpenGuardedSheet();
   const checkPulse = usePulseCheck(store, navigation);
 
-  const [corrections$] = useState(() => new Subject<void>());
-  const taps$ = useMemo(
+  // Emits when a sheet or Pulse Check leaves, and reveals the buttons under the finger.
+  const reveals$ = useMemo(
     () =>
       merge(
-        corrections$,
-        recordedEvents$.pipe(filter(({source}) => source === 'tap')),
+        closings$,
+        store.log$.pipe(
+          map(log => log.state.isPulseCheckPending),
+          distinctUntilChanged(),
+          filter(isPending => !isPending && !navigation.isFocused()),
+        ),
       ),
-    [corrections$, recordedEvents$],
-  );
-  const reportCorrection = useCallback(
-    () => corrections$.next(),
-    [corrections$],
+    [closings$, navigation, store],
   );
   const openNoteSheet = useCallback(
     () => openSheet(<NoteSheet store={store} />),
@@ -96,7 +95,7 @@ function LiveCode({
 
   return (
     <DoubleTapGuard
-      taps$={taps$}
+      triggers$={reveals$}
       className={`flex-1 ${isCompact ? 'gap-1.5 px-3' : 'gap-2 px-4'}`}>
       <LiveCodeHeader
         store={store}
@@ -109,7 +108,6 @@ function LiveCode({
       <LatestEntries
         store={store}
         onOpenLog={() => navigation.navigate('CodeLog', {codeId})}
-        onCorrect={reportCorrection}
       />
       <QuickButtons
         store={store}

@@ -1,6 +1,7 @@
 import {useSheet} from '@components/sheet/useSheet';
 import {formatMessage} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
+import {NearbyDoseNotice} from '@modules/codes/components/forms/NearbyDoseNotice';
 import {useEventForm} from '@modules/codes/components/forms/useEventForm';
 import {EventFormSheet} from '@modules/codes/components/live/EventFormSheet';
 import {useOpenedAtMs} from '@modules/codes/components/live/useOpenedAtMs';
@@ -19,9 +20,10 @@ export function NoteSheet({store}: {store: CodeLogStore}) {
   const {closeSheet} = useSheet();
   const occurredAtMs = useOpenedAtMs();
   const form = useEventForm(createNoteContent(''));
-  const entry = findNoteMatches(form.content?.label ?? '')
-    .map(({content}) => describeEvent(content))
-    .join(', ');
+  const contents = findNoteMatches(form.content?.label ?? '').map(
+    match => match.content,
+  );
+  const entry = contents.map(content => describeEvent(content)).join(', ');
 
   return (
     <EventFormSheet
@@ -35,7 +37,12 @@ export function NoteSheet({store}: {store: CodeLogStore}) {
       onSubmit={({label}) => {
         saveNoteText(store, {text: label, occurredAtMs});
         closeSheet();
-      }}
-    />
+      }}>
+      <NearbyDoseNotice
+        store={store}
+        contents={contents}
+        occurredAtMs={occurredAtMs}
+      />
+    </EventFormSheet>
   );
 }

@@ -8,7 +8,7 @@ import {ScreenFrame} from '@components/ScreenFrame';
 import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext, Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
-import {DoubleTapGuard} from '@modules/codes/components/live/DoubleTapGuard';
+import {DoubleTapGuard} from '@modules/codes/components/DoubleTapGuard';
 import {PulseCheckChoices} from '@modules/codes/components/live/PulseCheckChoices';
 import {TimerCards} from '@modules/codes/components/live/TimerCards';
 import {
@@ -26,7 +26,7 @@ export function PulseCheckScreen({
 }: StackScreenProps<'PulseCheck'>) {
   const {activeLog$} = useCodeStore();
   const store = useCodeLogStore(route.params.codeId);
-  const {isSheetOpen$} = useSheet();
+  const {closings$, isSheetOpen$} = useSheet();
   const isCompact = useIsCompact();
 
   // Whatever resolves the check closes the screen: a tap, speech or the watch.
@@ -49,6 +49,7 @@ export function PulseCheckScreen({
     <ScreenFrame>
       <MaxFontScaleContext value={CODE_SCREEN_FONT_SCALE}>
         <DoubleTapGuard
+          triggers$={closings$}
           className={`flex-1 ${isCompact ? 'gap-1.5 px-3' : 'gap-2 px-4'}`}>
           <View
             className={`flex-row items-center ${isCompact ? 'h-12' : 'h-14'}`}>

@@ -1,10 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
-import {EmptyState} from '@components/EmptyState';
 import {Notice} from '@components/Notice';
 import {PillTabs} from '@components/PillTabs';
 import {ScreenFrame} from '@components/ScreenFrame';
@@ -12,6 +10,7 @@ import {ScreenHeader} from '@components/ScreenHeader';
 import {MaxFontScaleContext} from '@components/Typography';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
+import {UnavailableCode} from '@modules/codes/components/UnavailableCode';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {ExportPreview} from '@modules/debrief/components/preview/ExportPreview';
@@ -21,7 +20,6 @@ import type {StackScreenProps} from '../routes';
 import {ShareOptions} from './ShareOptions';
 
 const text = messages.debrief.share;
-const {unavailable} = messages.codeLog;
 
 /** Only the preview scrolls, so the controls around it must leave it room. */
 const MAX_CONTROL_TEXT_SCALE = 1.3;
@@ -88,21 +86,13 @@ export function SharePreviewScreen({
   route,
 }: StackScreenProps<'SharePreview'>) {
   const store = useCodeLogStore(route.params.codeId);
-  const goBack = () => navigation.goBack();
+
   return (
     <ScreenFrame>
       {store ? (
-        <ShareContent store={store} onBack={goBack} />
+        <ShareContent store={store} onBack={navigation.goBack} />
       ) : (
-        <>
-          <ScreenHeader title={text.title} onBack={goBack} />
-          <EmptyState
-            icon={FileX}
-            tone="muted"
-            title={unavailable.title}
-            detail={unavailable.detail}
-          />
-        </>
+        <UnavailableCode onBack={navigation.goBack} />
       )}
     </ScreenFrame>
   );

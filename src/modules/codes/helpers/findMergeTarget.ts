@@ -12,8 +12,8 @@ import {
 import {isUncompletedOrder} from './getReviewReasons';
 import {COMPRESSION_CYCLE_MS} from './timers';
 
-const MERGE_WINDOW_MS = 90 * SECOND_MS;
-const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
+export const MERGE_WINDOW_MS = 90 * SECOND_MS;
+export const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
 /** How long an order waits for its completion. */
 export const ORDER_WINDOW_MS = 150 * SECOND_MS;
 

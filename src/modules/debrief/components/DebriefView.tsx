@@ -1,10 +1,11 @@
 import Activity from 'lucide-react-native/icons/activity';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Notice} from '@components/Notice';
 import {Panel} from '@components/Panel';
 import {ScrollContent} from '@components/ScrollContent';
 import {Typography} from '@components/Typography';
 import {DAY_MS, SECOND_MS} from '@helpers/timeUnits';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useNowMs} from '@hooks/useNowMs';
 import {messages} from '@locales/messages';
 import type {CodeLog} from '@modules/codes/types';
@@ -17,11 +18,9 @@ import {TimelineChart} from './TimelineChart';
 import {TotalsPanel} from './TotalsPanel';
 
 const ACTIVE_REFRESH_INTERVAL_MS = 5 * SECOND_MS;
-/** Above this system text scale, two cards no longer fit side by side. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function MeasureRow({measures}: {measures: readonly Measure[]}) {
-  const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
       {measures.map(measure => (

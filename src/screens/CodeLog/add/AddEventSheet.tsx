@@ -3,9 +3,9 @@ import {SheetLayout} from '@components/sheet/SheetLayout';
 import type {Timestamp} from '@helpers/timestamp';
 import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
 import {CatalogPicker} from '@modules/codes/components/forms/CatalogPicker';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {BackButton} from '../BackButton';
-import {SheetStep} from '../SheetStep';
 import type {MenuEntry} from './eventMenu';
 import {NewEventSheet} from './NewEventSheet';
 
@@ -23,14 +23,14 @@ export function AddEventSheet({menu, backButton, ...formProps}: Props) {
 
   if ('content' in menu) {
     return (
-      <SheetStep>
+      <GuardedSheet>
         <NewEventSheet
           title={menu.label}
           initialContent={menu.content}
           backButton={backButton}
           {...formProps}
         />
-      </SheetStep>
+      </GuardedSheet>
     );
   }
   if (pickedEntry) {
@@ -44,7 +44,7 @@ export function AddEventSheet({menu, backButton, ...formProps}: Props) {
   }
   const hasSeveralTypes = new Set(menu.entries.map(({type}) => type)).size > 1;
   return (
-    <SheetStep>
+    <GuardedSheet>
       <SheetLayout title={menu.label} headerAction={backButton}>
         <CatalogPicker
           entries={menu.entries}
@@ -54,6 +54,6 @@ export function AddEventSheet({menu, backButton, ...formProps}: Props) {
           onPick={setPickedEntry}
         />
       </SheetLayout>
-    </SheetStep>
+    </GuardedSheet>
   );
 }

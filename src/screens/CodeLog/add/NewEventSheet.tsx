@@ -9,8 +9,8 @@ import {useEventForm} from '@modules/codes/components/forms/useEventForm';
 import type {EventContent} from '@modules/codes/eventContent';
 import {getEventBounds} from '@modules/codes/helpers/timeBounds';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
-import {ConversionPreview} from '../edit/ConversionPreview';
 import {saveNewEntry} from '../saveEntry';
+import {SavePreview} from '../SavePreview';
 import {TimeField} from '../time/TimeField';
 import {useTimeForm} from '../time/useTimeForm';
 import {useEntryToasts} from '../useEntryToasts';
@@ -41,18 +41,19 @@ export function NewEventSheet({
   const isDirty = form.isDirty || time.isDirty;
   const isTitledByContent = title === initialContent.label;
 
-  function addEvent(content: EventContent) {
+  function addEvent(content: EventContent): boolean {
     const occurredAtMs = time.validateTime();
     if (occurredAtMs === null) {
-      return;
+      return false;
     }
     const result = saveNewEntry(store, content, occurredAtMs);
     if ('error' in result) {
       time.showError(result.error);
-      return;
+      return false;
     }
     showLoggedToast(result.value.events);
     onDone();
+    return true;
   }
 
   return (
@@ -72,8 +73,10 @@ export function NewEventSheet({
         </>
       }>
       <TimeField form={time} />
+      {form.content && (
+        <SavePreview store={store} content={form.content} time={time} />
+      )}
       <EventFields form={form} isCorrection />
-      <ConversionPreview content={form.content} />
     </SheetLayout>
   );
 }

@@ -2,6 +2,7 @@ import {ActionButton} from '@components/ActionButton';
 import {ConfirmationSheet} from '@components/sheet/ConfirmationSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {messages} from '@locales/messages';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 
 const text = messages.codeLog.edit;
 
@@ -22,12 +23,14 @@ export function DeleteNoteButton({hasUnsavedText, onDelete}: Props) {
       disabled={hasUnsavedText}
       onPress={() =>
         openSheet(
-          <ConfirmationSheet
-            title={text.deleteTitle}
-            detail={text.deleteDetail}
-            confirmLabel={text.deleteNote}
-            onConfirm={onDelete}
-          />,
+          <GuardedSheet>
+            <ConfirmationSheet
+              title={text.deleteTitle}
+              detail={text.deleteDetail}
+              confirmLabel={text.deleteNote}
+              onConfirm={onDelete}
+            />
+          </GuardedSheet>,
         )
       }
     />

@@ -28,10 +28,10 @@ import {
   getSheetTitle,
 } from '../describeEntry';
 import {saveEditedEntry} from '../saveEntry';
+import {SavePreview} from '../SavePreview';
 import {TimeField} from '../time/TimeField';
 import {useTimeForm} from '../time/useTimeForm';
 import {useEntryToasts} from '../useEntryToasts';
-import {ConversionPreview} from './ConversionPreview';
 import {DeleteNoteButton} from './DeleteNoteButton';
 import {MentionList, RevisionList} from './EventHistory';
 import {SourceNote} from './SourceNote';
@@ -70,10 +70,10 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
   const isDirty = form.isDirty || time.isDirty;
   const warnings = describeWarnings(event);
 
-  function saveEvent(content: EventContent) {
+  function saveEvent(content: EventContent): boolean {
     const occurredAtMs = time.validateTime();
     if (occurredAtMs === null) {
-      return;
+      return false;
     }
     const result = saveEditedEntry(store, event, {
       content: form.isDirty ? content : undefined,
@@ -81,12 +81,13 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
     });
     if ('error' in result) {
       time.showError(result.error);
-      return;
+      return false;
     }
     if (result.value.isConverted) {
       showLoggedToast(result.value.events);
     }
     onDone();
+    return true;
   }
 
   function voidEvent() {
@@ -159,9 +160,10 @@ export function EditEventSheet({store, backButton, onDone, ...props}: Props) {
       )}
       <TimeField form={time} />
       <EventFields form={form} isCorrection />
-      {(isDirty || !isUnreviewedVoiceNote(event)) && (
-        <ConversionPreview content={form.content} />
-      )}
+      {form.content?.type === 'note' &&
+        (isDirty || !isUnreviewedVoiceNote(event)) && (
+          <SavePreview store={store} content={form.content} time={time} />
+        )}
       {/* Separating or reverting closes the sheet, which would drop the changes. */}
       <MentionList
         event={event}

@@ -9,11 +9,11 @@ import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useSheet} from '@components/sheet/useSheet';
 import {formatClockTimeWithSeconds} from '@helpers/formatTimestamp';
 import {messages} from '@locales/messages';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {useActiveCode} from '@modules/codes/hooks/useActiveCode';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {Code} from '@modules/codes/types';
 import {SEPARATOR} from '../describeEntry';
-import {SheetStep} from '../SheetStep';
 import {CodeDetailsSheet} from './CodeDetailsSheet';
 import {CodeTimesSheet} from './CodeTimesSheet';
 
@@ -68,14 +68,14 @@ export function CodeMenuSheet({store, code, onReopen, onDelete}: Props) {
             disabled={hasActiveCode}
             onPress={() =>
               openSheet(
-                <SheetStep>
+                <GuardedSheet>
                   <ConfirmationSheet
                     title={text.reopenTitle}
                     detail={text.reopenDetail}
                     confirmLabel={text.reopen}
                     onConfirm={onReopen}
                   />
-                </SheetStep>,
+                </GuardedSheet>,
               )
             }
           />
@@ -86,12 +86,14 @@ export function CodeMenuSheet({store, code, onReopen, onDelete}: Props) {
           title={text.delete}
           onPress={() =>
             openSheet(
-              <ConfirmationSheet
-                title={text.deleteTitle}
-                detail={text.deleteDetail}
-                confirmLabel={text.delete}
-                onConfirm={onDelete}
-              />,
+              <GuardedSheet>
+                <ConfirmationSheet
+                  title={text.deleteTitle}
+                  detail={text.deleteDetail}
+                  confirmLabel={text.delete}
+                  onConfirm={onDelete}
+                />
+              </GuardedSheet>,
             )
           }
         />

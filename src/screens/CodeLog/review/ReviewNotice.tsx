@@ -5,7 +5,7 @@ import {MaxFontScaleContext} from '@components/Typography';
 import {formatCount, formatMessage} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
 import type {CodeLog} from '@modules/codes/types';
-import {findChartGaps} from './chartGaps';
+import {findChartGaps} from '@modules/debrief/helpers/findChartGaps';
 
 const text = messages.codeLog.review;
 

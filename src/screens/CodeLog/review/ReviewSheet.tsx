@@ -1,15 +1,18 @@
 import {useState} from 'react';
 import {ActionButton} from '@components/ActionButton';
 import {messages} from '@locales/messages';
+import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {createAirwayContent} from '@modules/codes/helpers/createContent';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';
+import {
+  AIRWAY_CONFIRMATION_ID,
+  type ChartGap,
+} from '@modules/debrief/helpers/findChartGaps';
 import {AddEventSheet} from '../add/AddEventSheet';
 import {createEntry, RHYTHM_MENU, type MenuEntry} from '../add/eventMenu';
 import {BackButton} from '../BackButton';
 import {EditEventSheet} from '../edit/EditEventSheet';
-import {SheetStep} from '../SheetStep';
-import {AIRWAY_CONFIRMATION_ID, type ChartGap} from './chartGaps';
 import {ReviewStep} from './ReviewStep';
 import {ReviewSummary} from './ReviewSummary';
 import {useReviewQueue} from './useReviewQueue';
@@ -31,9 +34,9 @@ export function ReviewSheet({store}: {store: CodeLogStore}) {
     const onDone = () => setOpenForm(null);
     const props = {store, onDone, backButton: <BackButton onPress={onDone} />};
     return 'event' in openForm ? (
-      <SheetStep key="fix">
+      <GuardedSheet key="fix">
         <EditEventSheet event={openForm.event} {...props} />
-      </SheetStep>
+      </GuardedSheet>
     ) : (
       <AddEventSheet
         menu={MENUS_BY_GAP_KIND[openForm.gap.kind]}
@@ -51,7 +54,7 @@ export function ReviewSheet({store}: {store: CodeLogStore}) {
     />
   );
   return (
-    <SheetStep key={current?.id}>
+    <GuardedSheet key={current?.id}>
       {current ? (
         <ReviewStep
           queue={queue}
@@ -66,6 +69,6 @@ export function ReviewSheet({store}: {store: CodeLogStore}) {
           onAddGap={gap => setOpenForm({gap})}
         />
       )}
-    </SheetStep>
+    </GuardedSheet>
   );
 }

@@ -10,8 +10,11 @@ import {formatCount} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
 import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
 import type {CodeLog} from '@modules/codes/types';
+import {
+  findChartGaps,
+  type ChartGap,
+} from '@modules/debrief/helpers/findChartGaps';
 import {SheetSection} from '../SheetSection';
-import {findChartGaps, type ChartGap} from './chartGaps';
 
 const text = messages.codeLog.review;
 

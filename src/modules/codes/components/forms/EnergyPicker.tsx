@@ -74,6 +74,7 @@ export function EnergyPicker({form}: {form: EventForm}) {
       <ChoiceGroup
         label={text.energy}
         isLabelHidden
+        columnCount={PRESET_CHOICES.length}
         choices={PRESET_CHOICES}
         value={values.amount}
         onChange={amount => {

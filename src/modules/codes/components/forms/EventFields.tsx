@@ -24,7 +24,7 @@ const SHOCK_MODE_CHOICES = [
   {value: true, label: messages.codes.labels.cardioversion},
 ];
 
-export const RHYTHM_GROUPS = [
+const RHYTHM_GROUPS = [
   {
     label: text.rhythm.arrest,
     rhythms: [...SHOCKABLE_RHYTHMS, ...NON_SHOCKABLE_RHYTHMS],
@@ -82,7 +82,7 @@ export function EventFields({form, isCorrection = false}: Props) {
     case 'access':
       return <AccessFields form={form} />;
     case 'fluid':
-      return <FluidFields form={form} />;
+      return <FluidFields form={form} isCorrection={isCorrection} />;
     case 'diagnostic':
     case 'observation':
       return <ReadingFields form={form} />;

@@ -9,7 +9,7 @@ import {
   INTERVENTIONS,
 } from '@modules/catalog/helpers/interventions';
 import {BLOOD_PRESSURE_ID, getReadingRules} from './createEventSchema';
-import type {EventFormValues} from './eventFormValues';
+import {getFormValues, type EventFormValues} from './eventFormValues';
 import type {EventForm} from './useEventForm';
 
 const text = messages.eventForms;
@@ -20,16 +20,18 @@ type Props = {form: EventForm};
 const CATEGORIES = Object.keys(text.categories) as Category[];
 const SITES_BY_ACCESS_ID: Readonly<Record<string, string[]>> =
   text.access.sites;
+/** The prefilled volume is that of a bag of crystalloid, so these never inherit it. */
+const BLOOD_PRODUCT_IDS = ['albumin', 'redCells', 'plasma', 'platelets'];
 const VOLUME_CHOICES = [250, 500, 1000].map(volumeMl => ({
   value: String(volumeMl),
   label: formatQuantity(volumeMl, 'mL'),
 }));
 
-/** Switches between the entries of the form's catalog category, and applies `resetValues`. */
+/** Switches between the entries of the form's catalog category, and applies `getResetValues` of the new entry. */
 export function EntryChoices({
   form,
-  resetValues,
-}: Props & {resetValues?: Partial<EventFormValues>}) {
+  getResetValues,
+}: Props & {getResetValues?: (catalogId: string) => Partial<EventFormValues>}) {
   const {catalogId} = form.values;
   const category = CATEGORIES.find(name =>
     INTERVENTIONS[name].some(({id}) => id === catalogId),
@@ -47,7 +49,8 @@ export function EntryChoices({
       }))}
       value={catalogId}
       onChange={id =>
-        id !== catalogId && form.updateValues({...resetValues, catalogId: id})
+        id !== catalogId &&
+        form.updateValues({...getResetValues?.(id), catalogId: id})
       }
     />
   );
@@ -60,7 +63,7 @@ export function AccessFields({form}: Props) {
     <>
       <EntryChoices
         form={form}
-        resetValues={sites.includes(values.text) ? {text: ''} : {}}
+        getResetValues={() => (sites.includes(values.text) ? {text: ''} : {})}
       />
       <TextField
         control={control}
@@ -71,6 +74,7 @@ export function AccessFields({form}: Props) {
       <ChoiceGroup
         label={text.access.commonSites}
         isLabelHidden
+        columnCount={2}
         choices={sites.map(site => ({value: site, label: site}))}
         value={values.text}
         onChange={site =>
@@ -81,7 +85,13 @@ export function AccessFields({form}: Props) {
   );
 }
 
-export function FluidFields({form}: Props) {
+export function FluidFields({
+  form,
+  isCorrection,
+}: Props & {isCorrection: boolean}) {
+  const isVolumePrefilled =
+    !isCorrection && form.values.amount === getFormValues(form.initial).amount;
+
   return (
     <>
       <NumberField
@@ -94,12 +104,20 @@ export function FluidFields({form}: Props) {
       <ChoiceGroup
         label={text.fluid.commonVolumes}
         isLabelHidden
+        columnCount={VOLUME_CHOICES.length}
         choices={VOLUME_CHOICES}
         value={form.values.amount}
         onChange={amount => form.updateValues({amount})}
       />
       <View className="h-px bg-border" />
-      <EntryChoices form={form} />
+      <EntryChoices
+        form={form}
+        getResetValues={id =>
+          isVolumePrefilled && BLOOD_PRODUCT_IDS.includes(id)
+            ? {amount: ''}
+            : {}
+        }
+      />
     </>
   );
 }
@@ -115,7 +133,10 @@ export function ReadingFields({form}: Props) {
       : getIntervention(values.catalogId).label;
   return (
     <>
-      <EntryChoices form={form} resetValues={{amount: '', diastolic: ''}} />
+      <EntryChoices
+        form={form}
+        getResetValues={() => ({amount: '', diastolic: ''})}
+      />
       {rules && (
         <View className="flex-row gap-2">
           <NumberField

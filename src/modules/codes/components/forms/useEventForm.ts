@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import type {EventContent} from '../../eventContent';
 import {createEventSchema} from './createEventSchema';
@@ -11,6 +11,9 @@ import {
 } from './eventFormValues';
 
 export type EventForm = ReturnType<typeof useEventForm>;
+
+/** Returns false if it saved nothing, to allow another submission. */
+type SaveContent = (content: EventContent) => boolean | void;
 
 type Options = {
   /** The dose to prefill when the user switches to another drug or salt, in that drug's unit. */
@@ -47,6 +50,7 @@ export function useEventForm(
         ...parameters,
       ),
   });
+  const hasSavedRef = useRef(false);
   const values = watch();
   const parsed = createEventSchema(initial, values.catalogId).safeParse(values);
 
@@ -59,9 +63,17 @@ export function useEventForm(
     }
   }
 
-  // react-hook-form's `handleSubmit` renders the whole form twice, which would delay a valid entry's row.
-  function createSubmitHandler(onValid: (content: EventContent) => void) {
-    return parsed.success ? () => onValid(parsed.data) : handleSubmit(onValid);
+  function createSubmitHandler(saveContent: SaveContent) {
+    // Both taps of a double tap can arrive before the sheet ignores touches.
+    function saveOnce(content: EventContent) {
+      if (!hasSavedRef.current) {
+        hasSavedRef.current = saveContent(content) !== false;
+      }
+    }
+    // react-hook-form's `handleSubmit` renders the whole form twice, which would delay a valid entry's row.
+    return parsed.success
+      ? () => saveOnce(parsed.data)
+      : handleSubmit(saveOnce);
   }
 
   return {
@@ -71,7 +83,7 @@ export function useEventForm(
     /** The name of the selected drug, entry or rhythm, also while a field is invalid. */
     label: getSelectedLabel(initial, values),
     isDirty: formState.isDirty,
-    /** Shows the errors, or passes the content to its callback. */
+    /** Shows the errors, or passes the content to its callback until that has saved it. */
     handleSubmit: createSubmitHandler,
     control,
     values,

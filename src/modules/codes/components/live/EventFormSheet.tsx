@@ -38,7 +38,7 @@ export function EventFormSheet({
         <ActionButton
           isLarge
           label={submitLabel ?? entryLabel}
-          onPress={form.handleSubmit(content => onSubmit(content))}
+          onPress={form.handleSubmit(onSubmit)}
         />
       }>
       {children}

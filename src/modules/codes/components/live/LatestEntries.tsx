@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {View} from 'react-native';
+import {Subject} from 'rxjs';
 import {Glyph} from '@components/Glyph';
 import {Panel} from '@components/Panel';
 import {Touchable} from '@components/Touchable';
@@ -9,100 +10,122 @@ import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {isVoided} from '../../helpers/eventPredicates';
 import {findLast} from '../../helpers/findLast';
-import {getLatestRows} from '../../helpers/logRows';
+import {getLatestRows, type LogRow} from '../../helpers/logRows';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
 import type {LogEvent} from '../../types';
+import {DoubleTapGuard} from '../DoubleTapGuard';
+import {ClippedRows} from './ClippedRows';
 import {LatestEntryRow} from './LatestEntryRow';
 import {UndoneEntryRow} from './UndoneEntryRow';
 import {useIsCompact} from './useIsCompact';
 
 const text = messages.liveCode.latest;
 
-type Props = {
-  store: CodeLogStore;
-  onOpenLog: () => void;
-  /** Called on Undo and on Restore, which take each other's position. */
-  onCorrect: () => void;
-};
+type Props = {store: CodeLogStore; onOpenLog: () => void};
 
 /** The card takes the height that is left. A tap anywhere but on its buttons opens the log. */
-export function LatestEntries({store, onOpenLog, onCorrect}: Props) {
-  const isCompact = useIsCompact();
+export function LatestEntries({store, onOpenLog}: Props) {
+  // Undo and Restore take each other's position.
+  const [corrections$] = useState(() => new Subject<void>());
+
   return (
-    <Panel className="flex-1">
-      <Touchable
-        aria-label={text.fullLog}
-        className="absolute inset-0 active:bg-raised"
-        onPress={onOpenLog}
-      />
-      <View
-        aria-hidden
-        pointerEvents="none"
-        className={`flex-row items-center pl-3 pr-2 ${
-          isCompact ? 'pt-1.5' : 'pt-2.5'
-        }`}>
-        <Typography variant="labelMedium" color="muted" className="flex-1">
-          {text.title}
-        </Typography>
-        <Typography variant="labelMedium" color="brand">
-          {text.fullLog}
-        </Typography>
-        <Glyph icon={ChevronRight} color="brand" size={16} />
-      </View>
-      <EntryList store={store} onCorrect={onCorrect} />
-    </Panel>
+    <DoubleTapGuard triggers$={corrections$} className="flex-1">
+      <Panel className="flex-1">
+        <Touchable
+          aria-label={text.fullLog}
+          className="absolute inset-0 active:bg-raised"
+          onPress={onOpenLog}
+        />
+        <EntryList store={store} corrections$={corrections$} />
+      </Panel>
+    </DoubleTapGuard>
   );
 }
 
-function EntryList({store, onCorrect}: Omit<Props, 'onOpenLog'>) {
+const CardHeader = memo(function CardHeaderView() {
+  const isCompact = useIsCompact();
+  return (
+    <View
+      aria-hidden
+      className={`w-full flex-row items-center pl-3 pr-2 ${
+        isCompact ? 'pt-1.5' : 'pt-2.5'
+      }`}>
+      <Typography variant="labelMedium" color="muted" className="flex-1">
+        {text.title}
+      </Typography>
+      <Typography variant="labelMedium" color="brand">
+        {text.fullLog}
+      </Typography>
+      <Glyph icon={ChevronRight} color="brand" size={16} />
+    </View>
+  );
+});
+
+type EntryListProps = {store: CodeLogStore; corrections$: Subject<void>};
+
+/** The rows with Undo and Restore always show. Older rows give way first, then newer ones, then the header. */
+function EntryList({store, corrections$}: EntryListProps) {
   const {code, events, state} = useSubjectValue(store.log$);
   const [undone, setUndone] = useState<{event: LogEvent; logLength: number}>();
   const clearUndone = useCallback(() => setUndone(undefined), []);
-
   const undoEntry = useCallback(
     (event: LogEvent) => {
-      onCorrect();
+      corrections$.next();
       store.undoEvent(event.id);
       setUndone({event, logLength: store.log$.value.events.length});
     },
-    [onCorrect, store],
+    [corrections$, store],
   );
 
   const rows = getLatestRows(events);
-  // The offer ends with the next entry, which needs the top row.
+  const isUndoRow = ({event}: LogRow) => event.id === state.latestEntry?.id;
+  const undoIndex = Math.max(0, rows.findIndex(isUndoRow));
+  // The offer ends with the next entry.
   const canRestore =
     undone?.logLength === events.length &&
     findLast(events, event => event.id === undone.event.id && isVoided(event));
 
+  const renderRows = (startIndex: number, endIndex?: number) =>
+    rows
+      .slice(startIndex, endIndex)
+      .map(row => (
+        <LatestEntryRow
+          key={row.id}
+          event={row.event}
+          startedAtMs={code.startedAt.epochMs}
+          earlierNoteCount={row.earlierNotes.length}
+          onUndo={isUndoRow(row) ? undoEntry : undefined}
+        />
+      ));
+
   return (
-    // A row that does not fit wraps into a clipped second column, so none is cut in half.
-    <View pointerEvents="box-none" className="flex-1 flex-wrap overflow-hidden">
+    <>
+      <ClippedRows className="shrink">
+        <CardHeader />
+        {renderRows(0, undoIndex)}
+      </ClippedRows>
       {canRestore && (
         <UndoneEntryRow
           event={undone.event}
           onTimeout={clearUndone}
           onRestore={() => {
-            onCorrect();
+            corrections$.next();
             store.restoreEvent(undone.event.id);
           }}
         />
       )}
-      {rows.map(({id, event, earlierNotes}) => (
-        <LatestEntryRow
-          key={id}
-          event={event}
-          startedAtMs={code.startedAt.epochMs}
-          earlierNoteCount={earlierNotes.length}
-          onUndo={event.id === state.latestEntry?.id ? undoEntry : undefined}
-        />
-      ))}
-      {rows.length <= 1 && (
-        <View pointerEvents="none" className="w-full px-3 py-1">
-          <Typography variant="bodyMedium" color="muted">
+      {renderRows(undoIndex, undoIndex + 1)}
+      <ClippedRows className="flex-1">
+        {renderRows(undoIndex + 1)}
+        {rows.length <= 1 && (
+          <Typography
+            variant="bodyMedium"
+            color="muted"
+            className="w-full px-3 py-1">
             {text.hint}
           </Typography>
-        </View>
-      )}
-    </View>
+        )}
+      </ClippedRows>
+    </>
   );
 }

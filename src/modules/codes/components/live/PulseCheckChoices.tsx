@@ -65,7 +65,15 @@ export function PulseCheckChoices({store}: {store: CodeLogStore}) {
           </View>
         </View>
       ))}
-      <View className="flex-row pt-2">
+      {/* The left half is over Live Code's Pulse Check button, so a tap that races a spoken "pulse check" logs nothing. */}
+      <View className="mt-2 flex-row items-center gap-2 rounded-card bg-successTint">
+        <Typography
+          role="heading"
+          variant="titleMedium"
+          color="success"
+          className="flex-1 text-center">
+          {text.pulseQuestion}
+        </Typography>
         <MainButton
           variant="success"
           label={isInRosc ? text.pulsePresent : messages.codes.labels.rosc}

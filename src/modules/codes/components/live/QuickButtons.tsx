@@ -1,12 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import HeartOff from 'lucide-react-native/icons/heart-off';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {messages} from '@locales/messages';
 import {EPINEPHRINE_ID} from '@modules/catalog/helpers/drugs';
 import {
   createAccessContent,
-  createCompressionsContent,
   createFluidContent,
 } from '../../helpers/createContent';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
@@ -16,10 +14,9 @@ import {DoseSheet} from './DoseSheet';
 import {InterventionSheet} from './InterventionSheet';
 import {MoreSheet} from './MoreSheet';
 import {MainButton, QuickButton} from './QuickButton';
+import {RoscButton} from './RoscButton';
 import {ShockSheet} from './ShockSheet';
-import {useIsInRosc} from './useIsInRosc';
 import {useOpenGuardedSheet} from './useOpenGuardedSheet';
-import {useRecordRosc} from './useRecordRosc';
 
 const text = messages.liveCode.buttons;
 const {categories} = messages.eventForms;
@@ -125,29 +122,3 @@ export const QuickButtons = memo(function QuickButtonsView({
     </>
   );
 });
-
-function RoscButton({store}: {store: CodeLogStore}) {
-  const recordRosc = useRecordRosc(store);
-  const isInRosc = useIsInRosc(store);
-
-  return isInRosc ? (
-    <MainButton
-      label={text.lostPulse}
-      icon={HeartOff}
-      variant="dangerOutline"
-      onPress={() =>
-        store.recordEvent({
-          content: createCompressionsContent('start'),
-          source: 'tap',
-        })
-      }
-    />
-  ) : (
-    <MainButton
-      label={messages.codes.labels.rosc}
-      variant="success"
-      {...EVENT_APPEARANCES.rosc}
-      onPress={recordRosc}
-    />
-  );
-}

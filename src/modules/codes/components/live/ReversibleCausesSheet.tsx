@@ -59,6 +59,7 @@ export function ReversibleCausesSheet({store}: {store: CodeLogStore}) {
           <ChoiceGroup
             isLabelHidden
             label={label}
+            columnCount={STATUS_CHOICES.length}
             choices={STATUS_CHOICES}
             value={statuses.get(id)?.value ?? null}
             onChange={status => toggleStatus(id, status)}

@@ -8,9 +8,14 @@ import {messages} from '@locales/messages';
 import type {EventContent} from '../../eventContent';
 import {createShockContent} from '../../helpers/createContent';
 import {getNextEnergyJ} from '../../helpers/defaultAmounts';
+import {getActiveMentions} from '../../helpers/eventPredicates';
+import {getAmountMentions} from '../../helpers/resolveMentions';
+import {getShockNumber} from '../../helpers/sheetDefaults';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
 import {EnergyPicker} from '../forms/EnergyPicker';
 import {useEventForm} from '../forms/useEventForm';
+import {useHandsFreeShock} from './useHandsFreeShock';
+import {useOpenedAtMs} from './useOpenedAtMs';
 
 const text = messages.liveCode.shock;
 
@@ -20,11 +25,11 @@ type Props = {
   /** Replaces "Shock {number}". */
   titleTemplate?: string;
   headerAction?: ReactNode;
-  /** Runs before the shock is logged. */
+  /** Runs when the shock is delivered, before a tapped one is logged. */
   onDeliver?: () => void;
 };
 
-/** The energy picker. The shock takes the time of "Shock delivered". */
+/** The energy picker. The shock takes the time of "Shock delivered", whether tapped or spoken. */
 export function ShockSheet({
   store,
   isSynchronized = false,
@@ -33,8 +38,10 @@ export function ShockSheet({
   onDeliver,
 }: Props) {
   const {closeSheet} = useSheet();
+  const openedAtMs = useOpenedAtMs();
   // Frozen, so that the title does not count this shock while the sheet closes.
-  const [state] = useState(store.log$.value.state);
+  const [log] = useState(store.log$.value);
+  const {state} = log;
   const form = useEventForm(
     createShockContent(getNextEnergyJ(state), {isSynchronized}),
   );
@@ -45,13 +52,30 @@ export function ShockSheet({
     closeSheet();
   }
 
+  useHandsFreeShock(openedAtMs, isSynchronized, shock => {
+    onDeliver?.();
+    // An energy that the user picked replaces an assumed one, but not a spoken one.
+    const isEnergyAssumed =
+      getAmountMentions(getActiveMentions(shock)).length === 0;
+    if (form.isDirty && form.content && isEnergyAssumed) {
+      store.recordEvent({
+        content: form.content,
+        source: 'tap',
+        occurredAtMs: shock.occurredAt.epochMs,
+      });
+    }
+    closeSheet();
+  });
+
   const defibrillationSubtitle = state.roscEvent ? text.endsRosc : undefined;
   return (
     <SheetLayout
       title={
         isSynchronized
           ? messages.codes.labels.cardioversion
-          : formatMessage(titleTemplate, {number: state.shockCount + 1})
+          : formatMessage(titleTemplate, {
+              number: getShockNumber(log, openedAtMs),
+            })
       }
       subtitle={isSynchronized ? text.synchronized : defibrillationSubtitle}
       headerAction={headerAction}

@@ -1,5 +1,3 @@
-import {useCallback, useEffect} from 'react';
-import {filter, take} from 'rxjs';
 import {ActionButton} from '@components/ActionButton';
 import {useSheet} from '@components/sheet/useSheet';
 import {formatMessage} from '@helpers/formatMessage';
@@ -7,8 +5,6 @@ import {messages} from '@locales/messages';
 import {getRhythmLabel} from '@modules/catalog/helpers/rhythms';
 import type {Rhythm} from '@modules/catalog/types';
 import {createRhythmContent} from '../../helpers/createContent';
-import {isUnconfirmedOrder} from '../../helpers/eventPredicates';
-import {useCodeStore} from '../../hooks/useCodeStore';
 import {ShockSheet} from './ShockSheet';
 import {useOpenedAtMs} from './useOpenedAtMs';
 import type {TapSheetProps} from './useRecordTap';
@@ -19,35 +15,14 @@ type Props = TapSheetProps & {rhythm: Rhythm};
 
 /** Logs `rhythm` at the time of its tap, with a shock or without one. */
 export function ShockableRhythmSheet({store, rhythm, tappedAtMs}: Props) {
-  const {recordedEvents$} = useCodeStore();
   const {closeSheet} = useSheet();
   const openedAtMs = useOpenedAtMs();
   const occurredAtMs = tappedAtMs ?? openedAtMs;
 
-  const recordRhythm = useCallback(() => {
+  function recordRhythm() {
     const content = createRhythmContent(rhythm);
     store.recordEvent({content, source: 'tap', occurredAtMs});
-  }, [occurredAtMs, rhythm, store]);
-
-  // A shock that is spoken or tapped on the watch answers this sheet, and the tapped rhythm is kept.
-  useEffect(() => {
-    const subscription = recordedEvents$
-      .pipe(
-        filter(
-          ({event, source}) =>
-            source !== 'tap' &&
-            event.type === 'shock' &&
-            event.occurredAt.epochMs >= occurredAtMs &&
-            !isUnconfirmedOrder(event),
-        ),
-        take(1),
-      )
-      .subscribe(() => {
-        recordRhythm();
-        closeSheet();
-      });
-    return () => subscription.unsubscribe();
-  }, [closeSheet, occurredAtMs, recordedEvents$, recordRhythm]);
+  }
 
   return (
     <ShockSheet

@@ -1,6 +1,8 @@
-import {View} from 'react-native';
+import {useMemo} from 'react';
+import {distinctUntilChanged, map} from 'rxjs';
 import {useSubjectSelector} from '@hooks/useSubjectValue';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {CompressionCard} from './CompressionCard';
 import {EpinephrineCard} from './EpinephrineCard';
 import {RoscCard} from './RoscCard';
@@ -16,14 +18,24 @@ export function TimerCards({store, onCheckPulse}: Props) {
     store.log$,
     log => log.state.roscEvent?.occurredAt.epochMs,
   );
+  // Pause and Resume take each other's position.
+  const statusChanges$ = useMemo(
+    () =>
+      store.log$.pipe(
+        map(log => log.state.compressions.status),
+        distinctUntilChanged(),
+      ),
+    [store],
+  );
+
   return (
-    <View className="flex-row gap-2">
+    <DoubleTapGuard triggers$={statusChanges$} className="flex-row gap-2">
       {roscAtMs === undefined ? (
         <CompressionCard store={store} onCheckPulse={onCheckPulse} />
       ) : (
         <RoscCard store={store} sinceMs={roscAtMs} />
       )}
       <EpinephrineCard store={store} isInRosc={roscAtMs !== undefined} />
-    </View>
+    </DoubleTapGuard>
   );
 }

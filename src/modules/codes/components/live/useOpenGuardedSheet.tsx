@@ -1,7 +1,7 @@
 import {useCallback, type ReactElement} from 'react';
 import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext} from '@components/Typography';
-import {DoubleTapGuard} from './DoubleTapGuard';
+import {GuardedSheet} from '../GuardedSheet';
 import {CODE_SCREEN_FONT_SCALE} from './useIsCompact';
 
 /** `openSheet` for the code screens, whose sheets open under the finger and share their text scale. */
@@ -11,7 +11,7 @@ export function useOpenGuardedSheet() {
     (content: ReactElement) =>
       openSheet(
         <MaxFontScaleContext value={CODE_SCREEN_FONT_SCALE}>
-          <DoubleTapGuard className="shrink">{content}</DoubleTapGuard>
+          <GuardedSheet>{content}</GuardedSheet>
         </MaxFontScaleContext>,
       ),
     [openSheet],

@@ -15,10 +15,10 @@ const HEADER_INDICES = [0];
 const COLUMN_WIDTHS: Record<CsvColumn, number> = {
   date: 96,
   time: 76,
-  elapsedSeconds: 68,
+  elapsedSeconds: 92,
   type: 108,
   event: 220,
-  amountGiven: 68,
+  amountGiven: 108,
   unit: 52,
   marks: 160,
   source: 100,

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import {Typography} from '@components/Typography';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {messages} from '@locales/messages';
 import {getRowStyle} from '../../helpers/codeSheet/getSheetSections';
 import {
@@ -29,15 +30,19 @@ function SheetCaption({children}: {children: ReactNode}) {
 }
 
 function FieldRows({fields}: {fields: readonly SummaryField[]}) {
+  const isStacked = useIsLargeText();
+  const cellClassName = isStacked ? '' : 'flex-1';
   return fields.map(({label, value}) => (
     <View
       key={label}
       accessible
-      className="flex-row gap-3 border-t border-border py-1">
-      <Typography variant="bodyMedium" color="muted" className="flex-1">
+      className={`border-t border-border py-1 ${
+        isStacked ? '' : 'flex-row gap-3'
+      }`}>
+      <Typography variant="bodyMedium" color="muted" className={cellClassName}>
         {label}
       </Typography>
-      <Typography variant="bodyMedium" className="flex-1">
+      <Typography variant="bodyMedium" className={cellClassName}>
         {value}
       </Typography>
     </View>
@@ -67,8 +72,13 @@ function SheetHead({summary}: {summary: CodeSummary}) {
 
 function EventRow({row, hasDate}: {row: SummaryRow; hasDate: boolean}) {
   const style = getRowStyle(row);
+  const isStacked = useIsLargeText();
   return (
-    <View accessible className="flex-row gap-3 border-t border-border py-1">
+    <View
+      accessible
+      className={`border-t border-border py-1 ${
+        isStacked ? '' : 'flex-row gap-3'
+      }`}>
       <View>
         {hasDate && <SheetCaption>{row.date}</SheetCaption>}
         <Typography variant="bodyMedium" isTabular className="min-w-20">
@@ -76,7 +86,7 @@ function EventRow({row, hasDate}: {row: SummaryRow; hasDate: boolean}) {
         </Typography>
         <SheetCaption>{formatElapsed(row)}</SheetCaption>
       </View>
-      <View className="flex-1">
+      <View className={isStacked ? '' : 'flex-1'}>
         <Typography
           variant={style === 'emphasized' ? 'labelLarge' : 'bodyMedium'}
           className={style === 'voided' ? 'line-through' : ''}>

@@ -2,11 +2,7 @@ import type {Timestamp} from '@helpers/timestamp';
 import {isUnconfirmedOrder} from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
 import type {CodeLog, LogEvent} from '@modules/codes/types';
-import {
-  findInitialRhythm,
-  getLiveEvents,
-  isAdvancedAirway,
-} from '@modules/debrief/helpers/codeEvents';
+import {findInitialRhythm, getLiveEvents, isAdvancedAirway} from './codeEvents';
 
 export const AIRWAY_CONFIRMATION_ID = 'tubeConfirmation';
 

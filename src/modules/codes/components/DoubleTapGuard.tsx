@@ -5,20 +5,20 @@ import {EMPTY, map, startWith, switchMap, timer, type Observable} from 'rxjs';
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 type Props = ViewProps & {
-  /** Emits at each tap that can replace the control under the finger. */
-  taps$?: Observable<unknown>;
+  /** Emits whenever a control can replace another one under the finger. */
+  triggers$?: Observable<unknown>;
 };
 
 /**
- * Ignores touches just after it mounts and after each of `taps$`, so that the
+ * Ignores touches just after it mounts and after each of `triggers$`, so that the
  * second half of a double tap cannot press a control that has just appeared.
  * Like an animation, the interval is independent of `services.clock`.
  */
-export function DoubleTapGuard({taps$ = EMPTY, ...viewProps}: Props) {
+export function DoubleTapGuard({triggers$ = EMPTY, ...viewProps}: Props) {
   const [isBlocking, setIsBlocking] = useState(true);
 
   useEffect(() => {
-    const subscription = taps$
+    const subscription = triggers$
       .pipe(
         startWith(null),
         switchMap(() =>
@@ -30,7 +30,7 @@ export function DoubleTapGuard({taps$ = EMPTY, ...viewProps}: Props) {
       )
       .subscribe(setIsBlocking);
     return () => subscription.unsubscribe();
-  }, [taps$]);
+  }, [triggers$]);
 
   return <View pointerEvents={isBlocking ? 'none' : 'auto'} {...viewProps} />;
 }
