@@ -23,6 +23,7 @@ describe('text', () => {
       text: 'happy given',
       highlights: [],
       drugIds: [],
+      questionedDrugIds: [],
       commands: [],
     });
   });
@@ -83,7 +84,8 @@ describe('cues', () => {
     ['give epi', {kind: 'order'}],
     ['get the epi in', {kind: 'order'}],
     ['1 mg epi', {kind: 'readBack'}],
-    ['pushing epi', {kind: 'readBack'}],
+    ['pushing epi', {kind: 'readBack', isInProgress: true}],
+    ['epi going in', {kind: 'readBack', isInProgress: true}],
     ['epi on board', {kind: 'completion'}],
     ['give another epi', {kind: 'order', isRepeat: true}],
     ['third epi is in', {kind: 'completion', ordinal: 3}],

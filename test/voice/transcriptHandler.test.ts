@@ -1,4 +1,7 @@
-import {createDrugContent} from '@modules/codes/helpers/createContent';
+import {
+  createDrugContent,
+  createShockContent,
+} from '@modules/codes/helpers/createContent';
 import {createTranscriptHandler} from '@modules/voice/observables/createTranscriptHandler';
 import {createTestCodeStore, getTimeMs} from '../factories/createTestCodeStore';
 import {startVoiceCode} from './startVoiceCode';
@@ -97,6 +100,7 @@ describe('doses across utterances', () => {
     [['give amio', 'charge to', 'two hundred'], ['Amiodarone 300']],
     [['give amio 300', 'charging to 150', 'no 200'], ['Amiodarone 300']],
     [['give amio', 'what is the pressure', '120'], ['Amiodarone 300']],
+    [['start an epi drip', '5 micrograms'], ['Epinephrine null']],
     [['give two amps of bicarb'], ['Sodium bicarbonate null']],
   ])('%j charts %j', (texts, expected) => {
     expect(getDoses(speakTexts(...texts))).toEqual(expected);
@@ -130,6 +134,71 @@ describe('doses across utterances', () => {
     );
     expect(code.getLiveEvents('drug')).toMatchObject([
       {reviewReasons: ['unconfirmedOrder']},
+    ]);
+  });
+});
+
+describe('infusions', () => {
+  test.each([
+    'norepi drip at 5 mics',
+    'start levophed at 10 mics',
+    'start epi at 2 mics',
+    'start an amio drip at one milligram',
+    'insulin drip 100 units',
+    'vasopressin running at 0.04 units',
+  ])('"%s" logs no dose, flagged', text => {
+    expect(speakTexts(text).getLiveEvents('drug')).toMatchObject([
+      {
+        isInfusion: true,
+        dose: null,
+        reviewReasons: expect.arrayContaining(['missingDose']),
+      },
+    ]);
+  });
+
+  test('a pushed dose of an infused drug is a bolus', () => {
+    expect(
+      speakTexts('push 10 mics of norepi').getLiveEvents('drug'),
+    ).toMatchObject([{isInfusion: false, dose: 10}]);
+  });
+});
+
+describe('speech with taps and watch events', () => {
+  const epinephrine = createDrugContent('epinephrine');
+
+  test('an order, its read-back, a watch press and a tap are one dose', () => {
+    const code = speakTexts('give one of epi', 'epi going in');
+    code.advanceTo(20);
+    code.store.recordEvent({content: epinephrine, source: 'watch'});
+    code.longPressDrug(22, 'epinephrine');
+    code.speakText(25, "epi's in");
+    expect(code.getLiveEvents('drug')).toMatchObject([
+      {dose: 1, reviewReasons: [], occurredAt: {epochMs: getTimeMs(20)}},
+    ]);
+  });
+
+  test('a late answer about a tapped dose is a note', () => {
+    const code = startVoiceCode();
+    code.longPressDrug(10, 'epinephrine');
+    code.speakText(120, 'did the epi go in');
+    code.speakText(123, "yes epi's in");
+    expect(getDoses(code)).toEqual(['Epinephrine 1']);
+    expect(getNotes(code)).toContain("yes epi's in");
+  });
+
+  test('"hold the epi" leaves an order that a tap confirmed', () => {
+    const code = speakTexts('give epi');
+    code.longPressDrug(15, 'epinephrine');
+    code.speakText(18, 'hold the epi');
+    expect(getDoses(code)).toEqual(['Epinephrine 1']);
+  });
+
+  test('a spoken energy replaces the assumed energy of a watch shock', () => {
+    const code = speakTexts('charging to 300');
+    code.store.recordEvent({content: createShockContent(), source: 'watch'});
+    code.speakText(15, 'shock delivered');
+    expect(code.getLiveEvents('shock')).toMatchObject([
+      {energyJ: 300, reviewReasons: []},
     ]);
   });
 });
@@ -187,6 +256,12 @@ describe('withdrawal', () => {
     [['give epi', 'hold the next epi'], ['Epinephrine 1']],
     [['give epi', 'hold the amio'], ['Epinephrine 1']],
     [['give epi', 'stop the epi drip'], ['Epinephrine 1']],
+    [['epi going in', 'hold the epi'], ['Epinephrine 1']],
+    [['pushing epi hold the epi'], ['Epinephrine 1']],
+    [['give epi', "I didn't give the epi"], []],
+    [['give epi', "I didn't give the epi yet"], ['Epinephrine 1']],
+    [['give amio 150', 'hold the amio', "it's already in"], ['Amiodarone 150']],
+    [['give amio 150', 'hold the amio', "epi's already in"], []],
     [['epi is in', 'hold the epi'], ['Epinephrine 1']],
     [['epi is in', 'scratch that'], []],
     [['epi is in', 'scratch that epi'], []],

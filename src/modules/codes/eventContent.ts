@@ -72,6 +72,8 @@ export type MentionKind = z.infer<typeof mentionKindSchema>;
 /** What the wording of one mention says beyond its content. */
 export type MentionCues = {
   kind: MentionKind;
+  /** A read-back that says the action has begun: "pushing", "going in", "shocking". */
+  isInProgress?: boolean;
   /** "another", "again", "repeat". */
   isRepeat?: boolean;
   /** 3 for "third epi". */

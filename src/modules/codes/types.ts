@@ -83,6 +83,7 @@ const mentionSchema = z.object({
   content: eventContentSchema,
   rawTranscript: z.string().nullable(),
   kind: mentionKindSchema,
+  isInProgress: z.boolean().optional(),
   isRepeat: z.boolean().optional(),
   ordinal: z.number().optional(),
   hasUnconvertedAmount: z.boolean().optional(),

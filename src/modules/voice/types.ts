@@ -17,6 +17,8 @@ export type RecordCommand = {
   cues: MentionCues;
   /** Set if the speaker said that this replaces an earlier name or number. */
   corrects?: 'name' | 'quantity';
+  /** "Was given" and "has been given" may tell of a dose that is already logged. */
+  isPastTense?: boolean;
 };
 
 export type VoiceCommand =
@@ -34,8 +36,8 @@ export type VoiceCommand =
       isBareNumber: boolean;
       mentionKind: MentionKind;
     }
-  /** A completion without its subject: "it's in", "delivered". */
-  | {kind: 'complete'}
+  /** A completion that never adds an event: "it's in" or, with `content`, "epi's already in". */
+  | {kind: 'complete'; content?: EventContent}
   | {kind: 'lostPulse'}
   /** `energyJ` is null if the charge was dumped. */
   | {kind: 'charge'; energyJ: number | null}
@@ -51,6 +53,8 @@ export type ParsedTranscript = {
   highlights: TextRange[];
   /** Every drug that the text names, logged or not. One outside the catalog is `otherDrug`. */
   drugIds: string[];
+  /** The drugs that the text asks about. */
+  questionedDrugIds: string[];
   /** In spoken order. Empty if the text is a note. */
   commands: VoiceCommand[];
 };

@@ -53,6 +53,13 @@ export function applyAmount(
   return null;
 }
 
+export function removeAmount(content: EventContent): EventContent {
+  if (content.type === 'drug' || content.type === 'fluid') {
+    return {...content, dose: null, unit: null};
+  }
+  return content.type === 'shock' ? {...content, energyJ: null} : content;
+}
+
 /** Returns null if the units measure different things, as mL and mg do. */
 export function convertAmount(
   amount: Amount,

@@ -2,6 +2,7 @@ import {createTimestamp, type Timestamp} from '@helpers/timestamp';
 import {SECOND_MS} from '@helpers/timeUnits';
 import {EPINEPHRINE_ID} from '@modules/catalog/helpers/drugs';
 import type {Settings} from '@modules/settings/types';
+import type {EventContent} from '../eventContent';
 import type {
   Code,
   CodeState,
@@ -9,6 +10,7 @@ import type {
   Mention,
   ReviewReason,
 } from '../types';
+import {removeAmount} from './amounts';
 import {getNextDefaultDose, getNextEnergyJ} from './defaultAmounts';
 import {isArrestSign, isClinical, isDefibrillation} from './eventPredicates';
 import {getEventContent} from './eventUpdates';
@@ -39,6 +41,14 @@ function isEpinephrineInRosc({content}: Statement, state: CodeState): boolean {
     content.catalogId === EPINEPHRINE_ID &&
     state.roscEvent !== null
   );
+}
+
+/** The number beside an infusion is its rate or its bag's content, which `rawTranscript` keeps. */
+export function getChartedContent(statement: Statement): EventContent {
+  const {content} = statement;
+  return content.type === 'drug' && content.isInfusion && isParsed(statement)
+    ? removeAmount(content)
+    : content;
 }
 
 /** True where a default would invent a dose. */
@@ -113,7 +123,7 @@ export function createMention(
   const statement = {
     kind: 'completion' as const,
     ...input.cues,
-    content: getEventContent(input.content),
+    content: getEventContent(getChartedContent(input)),
     source: input.source,
     usesDefaultDose: input.usesDefaultDose,
   };

@@ -41,6 +41,14 @@ export function isUnconfirmedOrder(event: StoredEvent): boolean {
   return event.reviewReasons.includes('unconfirmedOrder');
 }
 
+/** True for an order that nobody has begun to carry out, as far as the mentions say. */
+export function isCancellableOrder(event: StoredEvent): boolean {
+  return (
+    isUnconfirmedOrder(event) &&
+    !getActiveMentions(event).some(mention => mention.isInProgress)
+  );
+}
+
 export function isLateEntry({source}: Pick<StoredEvent, 'source'>): boolean {
   return source === 'backchart' || source === 'noteConversion';
 }

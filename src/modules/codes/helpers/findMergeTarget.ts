@@ -17,7 +17,11 @@ export const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
 /** How long an order waits for its completion. */
 export const ORDER_WINDOW_MS = 150 * SECOND_MS;
 
-function getDistanceMs(event: LogEvent, mention: Mention): number {
+export function getMergeWindowMs({type}: EventContent): number {
+  return type === 'shock' ? SHOCK_MERGE_WINDOW_MS : MERGE_WINDOW_MS;
+}
+
+function getDistanceMs(event: LogEvent | Mention, mention: Mention): number {
   return Math.abs(mention.occurredAt.epochMs - event.occurredAt.epochMs);
 }
 
@@ -90,28 +94,58 @@ function isSameSubject(event: LogEvent, mention: Mention): boolean {
   }
 }
 
-function isWithinWindow(event: LogEvent, mention: Mention, state: CodeState) {
-  const distanceMs = getDistanceMs(event, mention);
-  const isShock = event.type === 'shock';
-  if (distanceMs <= (isShock ? SHOCK_MERGE_WINDOW_MS : MERGE_WINDOW_MS)) {
+/** A shock after the next rhythm check is the next cycle's shock. */
+function hasLaterRhythmCheck(shock: LogEvent, state: CodeState): boolean {
+  return [state.rhythmEvent, state.compressionsEvent].some(
+    check =>
+      check &&
+      (check.type === 'rhythm' || check.isPulseCheck) &&
+      check.occurredAt.epochMs >
+        shock.occurredAt.epochMs + SHOCK_MERGE_WINDOW_MS,
+  );
+}
+
+/** True if `mention`, although outside the merge window, is about the uncompleted `order`. */
+function continuesOrder(order: LogEvent, mention: Mention): boolean {
+  const mentions = getActiveMentions(order);
+  const isBegun = mentions.some(({isInProgress}) => isInProgress);
+  // Shocks are 2 min apart, and one that has begun takes seconds.
+  const isFurtherShock =
+    order.type === 'shock' &&
+    getDistanceMs(order, mention) > MERGE_WINDOW_MS &&
+    (isBegun || !isCompletion(mention));
+  if (isFurtherShock) {
+    return false;
+  }
+  if (isCompletion(mention)) {
     return true;
   }
-  const orderedAtMs = event.occurredAt.epochMs;
-  // A shock after the next rhythm check is the next cycle's shock.
-  const isNextCycle =
-    isShock &&
-    [state.rhythmEvent, state.compressionsEvent].some(
-      check =>
-        check &&
-        (check.type === 'rhythm' || check.isPulseCheck) &&
-        check.occurredAt.epochMs > orderedAtMs + SHOCK_MERGE_WINDOW_MS,
-    );
+  if (isBegun || mention.isRepeat) {
+    return false;
+  }
+  // A leader who is still waiting gives the order again.
+  return (
+    mention.isInProgress === true ||
+    (order.type === 'drug' &&
+      mentions.some(
+        earlier =>
+          earlier.kind === 'order' &&
+          getDistanceMs(earlier, mention) <= MERGE_WINDOW_MS,
+      ))
+  );
+}
+
+function isWithinWindow(event: LogEvent, mention: Mention, state: CodeState) {
+  const distanceMs = getDistanceMs(event, mention);
+  if (distanceMs <= getMergeWindowMs(event)) {
+    return true;
+  }
   return (
     distanceMs <= ORDER_WINDOW_MS &&
-    orderedAtMs <= mention.occurredAt.epochMs &&
-    isCompletion(mention) &&
+    event.occurredAt.epochMs <= mention.occurredAt.epochMs &&
     isUncompletedOrder(event, getActiveMentions(event)) &&
-    !isNextCycle
+    continuesOrder(event, mention) &&
+    !(event.type === 'shock' && hasLaterRhythmCheck(event, state))
   );
 }
 

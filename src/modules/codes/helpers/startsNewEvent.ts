@@ -13,6 +13,12 @@ import {getAmountMentions} from './resolveMentions';
 const NEW_ORDER_DELAY_MS = 30 * SECOND_MS;
 const DOUBLE_TAP_WINDOW_MS = 1.5 * SECOND_MS;
 
+/** The team's count is higher than the log's if a dose came before the recording. */
+export function getHighestOrdinal(event: LogEvent): number {
+  const spoken = getActiveMentions(event).map(({ordinal = 0}) => ordinal);
+  return Math.max(event.ordinal ?? 1, ...spoken);
+}
+
 function isNewOrder(
   mention: Mention,
   completedAtMs: number,
@@ -42,6 +48,21 @@ function differsFromSpokenAmount(event: LogEvent, mention: Mention): boolean {
   );
 }
 
+/** A further dose, well after an "epi going in" that was never confirmed. */
+function followsBegunAction(event: LogEvent, mention: Mention): boolean {
+  const begun = getActiveMentions(event).find(({isInProgress}) => isInProgress);
+  const {isRepeat = false, ordinal = 0} = mention;
+  const asksForMore =
+    !isCompletion(mention) &&
+    (isRepeat || differsFromSpokenAmount(event, mention));
+  return (
+    begun !== undefined &&
+    mention.occurredAt.epochMs - begun.occurredAt.epochMs >=
+      NEW_ORDER_DELAY_MS &&
+    (asksForMore || ordinal > getHighestOrdinal(event))
+  );
+}
+
 /** True if `mention` is a further dose or action, although `event` is within its merge window. */
 export function startsNewEvent(event: LogEvent, mention: Mention): boolean {
   if (isStateContent(event)) {
@@ -58,15 +79,17 @@ export function startsNewEvent(event: LogEvent, mention: Mention): boolean {
   ) {
     return true;
   }
+  if (!mentions.some(isCompletion)) {
+    return followsBegunAction(event, mention);
+  }
   const isSecondConfirmation =
     mention.source === 'tap' &&
     !mention.usesDefaultDose &&
     mentions.some(({source}) => source === 'tap' || source === 'backchart');
   return (
-    mentions.some(isCompletion) &&
-    (isSecondConfirmation ||
-      isNewOrder(mention, event.occurredAt.epochMs, event.ordinal ?? 1) ||
-      differsFromSpokenAmount(event, mention))
+    isSecondConfirmation ||
+    isNewOrder(mention, event.occurredAt.epochMs, getHighestOrdinal(event)) ||
+    differsFromSpokenAmount(event, mention)
   );
 }
 

@@ -1,7 +1,7 @@
 import {createTimestamp} from '@helpers/timestamp';
 import {SECOND_MS} from '@helpers/timeUnits';
 import {getEventsSince} from '../helpers/eventHistory';
-import {isUnconfirmedOrder, isVoided} from '../helpers/eventPredicates';
+import {isCancellableOrder, isVoided} from '../helpers/eventPredicates';
 import {addMention} from '../helpers/eventUpdates';
 import {findLast} from '../helpers/findLast';
 import {
@@ -75,7 +75,7 @@ export function createSpokenCommands(
       return found?.event ?? null;
     },
 
-    /** "Hold the epi": voids the drug's unconfirmed order of the past 150 s. */
+    /** "Hold the epi": voids the drug's order of the past 150 s, unless it was begun or confirmed. */
     cancelOrder(
       drugId: string,
       spokenAtMs: number,
@@ -85,7 +85,7 @@ export function createSpokenCommands(
         getRecentEvents(spokenAtMs, 0),
         event =>
           !isVoided(event) &&
-          isUnconfirmedOrder(event) &&
+          isCancellableOrder(event) &&
           spokenAtMs - event.occurredAt.epochMs <= ORDER_WINDOW_MS &&
           isSameDrug(event, drugId, isSaltUnspecified),
       );

@@ -1,8 +1,6 @@
 import {SECOND_MS} from '@helpers/timeUnits';
 import type {EventContent} from '@modules/codes/eventContent';
 import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
-import {isVoided} from '@modules/codes/helpers/eventPredicates';
-import {findLast} from '@modules/codes/helpers/findLast';
 import {getSpokenMentions} from '@modules/codes/helpers/spokenMentions';
 import type {LogEvent} from '@modules/codes/types';
 import type {RecordCommand, SpokenDose} from '../types';
@@ -20,14 +18,20 @@ export const REFERENCE_WINDOW_MS = 30 * SECOND_MS;
 /** A defibrillator disarms itself after about a minute. */
 const CHARGE_WINDOW_MS = 90 * SECOND_MS;
 /** No window spans more entries, so the cost does not grow with the log. */
-const RECENT_EVENT_COUNT = 100;
+export const RECENT_EVENT_COUNT = 100;
 
-/** Numbers from earlier utterances that still wait for their event. */
-export type PendingAmounts = {
+type NamedDrugs = {drugIds: string[]; spokenAtMs: number};
+
+/** What earlier speech left open for the next event. */
+export type PendingContext = {
   dose?: {dose: SpokenDose; spokenAtMs: number};
   charge?: {energyJ: number; spokenAtMs: number};
   /** Drugs that were named and not logged, to which the next number may belong. */
-  drugTalk?: {drugIds: string[]; spokenAtMs: number};
+  unloggedDrugs?: NamedDrugs;
+  /** The drugs of the last question, which the next report may answer. */
+  question?: NamedDrugs;
+  /** The order that was cancelled last. */
+  cancellation?: {eventId: string; spokenAtMs: number};
 };
 
 export function hasAmountField({type}: EventContent): boolean {
@@ -56,10 +60,13 @@ export function canTakeDose(
   const quantity = {value: dose.value, unit: dose.unit ?? undefined};
   switch (content.type) {
     case 'drug':
-      return isPlausibleDose(
-        content.catalogId,
-        quantity,
-        isCorrection ? STATED_DOSE_TOLERANCE : 1,
+      return (
+        !content.isInfusion &&
+        isPlausibleDose(
+          content.catalogId,
+          quantity,
+          isCorrection ? STATED_DOSE_TOLERANCE : 1,
+        )
       );
     case 'shock':
       return isEnergy(quantity);
@@ -70,41 +77,22 @@ export function canTakeDose(
   }
 }
 
-/** "That's shock number three", said well after the third shock, is not a fourth. */
-export function isLateTally(
-  {content, cues}: RecordCommand,
-  events: readonly LogEvent[],
-  nowMs: number,
-): boolean {
-  if (cues.kind !== 'readBack' || cues.ordinal === undefined) {
-    return false;
-  }
-  const latest = findLast(
-    events.slice(-RECENT_EVENT_COUNT),
-    event => event.label === content.label && !isVoided(event),
-  );
-  return (
-    latest?.ordinal === cues.ordinal &&
-    !isRecent(latest.occurredAt.epochMs, nowMs, REFERENCE_WINDOW_MS)
-  );
-}
-
-function isRecent(spokenAtMs: number, nowMs: number, windowMs: number) {
+export function isRecent(spokenAtMs: number, nowMs: number, windowMs: number) {
   return nowMs >= spokenAtMs && nowMs - spokenAtMs <= windowMs;
 }
 
 /** After "draw up amio", "150 milligrams" is not the dose of any other drug. */
 export function isAboutOtherDrug(
-  {drugTalk}: PendingAmounts,
+  {unloggedDrugs}: PendingContext,
   lastContent: EventContent | undefined,
   nowMs: number,
 ): boolean {
   return (
-    drugTalk !== undefined &&
-    isRecent(drugTalk.spokenAtMs, nowMs, FOLLOW_UP_WINDOW_MS) &&
+    unloggedDrugs !== undefined &&
+    isRecent(unloggedDrugs.spokenAtMs, nowMs, FOLLOW_UP_WINDOW_MS) &&
     !(
       lastContent?.type === 'drug' &&
-      drugTalk.drugIds.includes(lastContent.catalogId)
+      unloggedDrugs.drugIds.includes(lastContent.catalogId)
     )
   );
 }
@@ -112,7 +100,7 @@ export function isAboutOtherDrug(
 /** Gives an event without an amount the charge energy, or the dose spoken just before it. */
 export function applyPendingAmount(
   {content, cues}: RecordCommand,
-  {dose, charge}: PendingAmounts,
+  {dose, charge}: PendingContext,
   nowMs: number,
 ): EventContent {
   if (getAmount(content) || cues.hasUnconvertedAmount) {

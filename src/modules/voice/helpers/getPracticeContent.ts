@@ -1,17 +1,26 @@
 import type {EventContent} from '@modules/codes/eventContent';
 import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
 import {INITIAL_CODE_STATE} from '@modules/codes/helpers/codeState';
-import {getDefaultAmount} from '@modules/codes/helpers/createMention';
+import {
+  getChartedContent,
+  getDefaultAmount,
+} from '@modules/codes/helpers/createMention';
 import type {Settings} from '@modules/settings/types';
 import type {RecordCommand} from '../types';
 
 /** What `command` would chart at the start of a code, default dose included. */
 export function getPracticeContent(
-  {content, cues}: RecordCommand,
+  command: RecordCommand,
   settings: Settings,
 ): EventContent {
+  const statement = {
+    ...command.cues,
+    content: command.content,
+    source: 'voice' as const,
+  };
+  const content = getChartedContent(statement);
   const defaultAmount = getDefaultAmount(
-    {...cues, content, source: 'voice'},
+    statement,
     INITIAL_CODE_STATE,
     settings,
   );

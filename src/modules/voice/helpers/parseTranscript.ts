@@ -32,23 +32,38 @@ function getHighlights(terms: readonly Term[]): TextRange[] {
   return highlights;
 }
 
+function getDrugIds(terms: readonly Term[]): string[] {
+  return terms.filter(isDrug).flatMap(({concept}) => concept?.id ?? []);
+}
+
 /** Parses one utterance or note. Typed text is never corrected. */
 export function parseTranscript(
   input: string,
   {isTyped = false} = {},
 ): ParsedTranscript {
   if (input.length > MAX_TRANSCRIPT_LENGTH) {
-    return {text: input, highlights: [], drugIds: [], commands: []};
+    return {
+      text: input,
+      highlights: [],
+      drugIds: [],
+      questionedDrugIds: [],
+      commands: [],
+    };
   }
   const heard = readText(input);
   const {text, terms: rawTerms} = isTyped ? heard : correctMishearings(heard);
   const terms = resolveAmbiguities(
     joinCompounds(joinTimerPhrases(rawTerms, text)),
   );
-  const clauses = attachFragments(splitClauses(applySelfCorrections(terms)));
-  const commands = matchClauses(classifyClauses(clauses), isTyped);
-  const drugIds = terms
-    .filter(isDrug)
-    .flatMap(({concept}) => concept?.id ?? []);
-  return {text, highlights: getHighlights(terms), drugIds, commands};
+  const clauses = classifyClauses(
+    attachFragments(splitClauses(applySelfCorrections(terms))),
+  );
+  const questions = clauses.filter(({blocker}) => blocker === 'question');
+  return {
+    text,
+    highlights: getHighlights(terms),
+    drugIds: getDrugIds(terms),
+    questionedDrugIds: getDrugIds(questions.flatMap(clause => clause.terms)),
+    commands: matchClauses(clauses, isTyped),
+  };
 }

@@ -1,9 +1,4 @@
-import type {EventContent} from '@modules/codes/eventContent';
-import {applyAmount, getAmount} from '@modules/codes/helpers/amounts';
-import {
-  getActiveMentions,
-  isUnconfirmedOrder,
-} from '@modules/codes/helpers/eventPredicates';
+import {getAmount} from '@modules/codes/helpers/amounts';
 import {findDoseTarget} from '@modules/codes/helpers/spokenMentions';
 import {
   applyPendingAmount,
@@ -12,11 +7,11 @@ import {
   getRecentMentions,
   hasAmountField,
   isAboutOtherDrug,
-  isLateTally,
-  REFERENCE_WINDOW_MS,
 } from '../helpers/followUps';
+import {isRestatement} from '../helpers/isRestatement';
 import {isEnergy} from '../helpers/matching/plausibility';
 import type {CommandOfKind, SpokenDose} from '../types';
+import {completeLastOrder} from './applyOrderCommands';
 import {findLastMention, recordContent, type Utterance} from './utterance';
 
 function replaceDose(
@@ -37,26 +32,19 @@ function replaceDose(
   );
 }
 
-function removeAmount(content: EventContent): EventContent {
-  if (content.type === 'drug' || content.type === 'fluid') {
-    return {...content, dose: null, unit: null};
-  }
-  return content.type === 'shock' ? {...content, energyJ: null} : content;
-}
-
 /** Logs an event, with an amount or a correction that spans utterances. */
 export function applyRecord(
   utterance: Utterance,
   command: CommandOfKind<'record'>,
 ) {
   const {store, pending, spokenAtMs} = utterance;
-  if (isLateTally(command, store.log$.value.events, spokenAtMs)) {
+  if (isRestatement(command, store.log$.value.events, pending, spokenAtMs)) {
     return false;
   }
   const content = applyPendingAmount(command, pending, spokenAtMs);
   if (hasAmountField(content)) {
     pending.dose = undefined;
-    pending.drugTalk = undefined;
+    pending.unloggedDrugs = undefined;
   }
   if (content.type === 'shock') {
     pending.charge = undefined;
@@ -78,28 +66,6 @@ export function applyRecord(
     store.retractLastSpokenMention(spokenAtMs);
   }
   return recordContent(utterance, content, command.cues);
-}
-
-/** "It's in" and "one milligram is in" complete the order that was spoken last. */
-export function completeLastOrder(
-  utterance: Utterance,
-  dose?: SpokenDose,
-): boolean {
-  const event = findLastMention(utterance, REFERENCE_WINDOW_MS)?.event;
-  const mention = event && getActiveMentions(event).at(-1);
-  if (!mention || !isUnconfirmedOrder(event)) {
-    return false;
-  }
-  const {content, isSaltUnspecified} = mention;
-  if (dose && !canTakeDose(content, dose)) {
-    return false;
-  }
-  // Without a dose, the completion must not turn a read-back's dose into the charted one.
-  const completed = dose
-    ? applyAmount(content, dose.value, dose.unit)
-    : removeAmount(content);
-  const cues = {kind: 'completion', isSaltUnspecified} as const;
-  return completed !== null && recordContent(utterance, completed, cues);
 }
 
 /** A number without a drug belongs to the last mention, or else to the next one. */

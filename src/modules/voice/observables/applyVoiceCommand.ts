@@ -1,47 +1,16 @@
 import type {EventContent} from '@modules/codes/eventContent';
 import {createCompressionsContent} from '@modules/codes/helpers/createContent';
-import {
-  getActiveMentions,
-  isUnconfirmedOrder,
-} from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
 import {REFERENCE_WINDOW_MS} from '../helpers/followUps';
 import type {CommandOfKind, VoiceCommand} from '../types';
-import {applyDose, applyRecord, completeLastOrder} from './applyDoseCommands';
+import {applyDose, applyRecord} from './applyDoseCommands';
+import {cancelOrder, confirmOrder} from './applyOrderCommands';
 import {
   findLastMention,
   getOrigin,
   recordContent,
   type Utterance,
 } from './utterance';
-
-function cancelOrder(
-  utterance: Utterance,
-  {content, cues}: CommandOfKind<'cancelOrder'>,
-): boolean {
-  const {store, spokenAtMs} = utterance;
-  if (content.type === 'drug') {
-    // "Stop the epi drip" ends an infusion that did run.
-    return (
-      !content.isInfusion &&
-      store.cancelOrder(content.catalogId, spokenAtMs, cues) !== null
-    );
-  }
-  const shock = findLastMention(
-    utterance,
-    REFERENCE_WINDOW_MS,
-    event => event.type === 'shock',
-  )?.event;
-  // After "shocking", the shock was probably delivered.
-  const isOnlyOrdered =
-    shock &&
-    isUnconfirmedOrder(shock) &&
-    getActiveMentions(shock).at(-1)?.kind === 'order';
-  if (isOnlyOrdered) {
-    store.undoEvent(shock.id);
-  }
-  return isOnlyOrdered === true;
-}
 
 function scratchMention(utterance: Utterance, content?: EventContent): boolean {
   const {store, spokenAtMs} = utterance;
@@ -83,7 +52,7 @@ export function applyVoiceCommand(
     case 'dose':
       return applyDose(utterance, command);
     case 'complete':
-      return utterance.followsEvent && completeLastOrder(utterance);
+      return confirmOrder(utterance, command.content);
     case 'cancelOrder':
       return cancelOrder(utterance, command);
     case 'scratch':

@@ -1,6 +1,6 @@
 import {createNoteContent} from '@modules/codes/helpers/createContent';
 import type {CodeStore} from '@modules/codes/observables/createCodeStore';
-import type {PendingAmounts} from '../helpers/followUps';
+import type {PendingContext} from '../helpers/followUps';
 import {parseTranscript} from '../helpers/parseTranscript';
 import type {ParsedTranscript} from '../types';
 import {applyVoiceCommand} from './applyVoiceCommand';
@@ -13,7 +13,7 @@ export type HandledTranscript = ParsedTranscript & {
 /** Returns the function that applies each final result to the active code. */
 export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
   let codeId: string | undefined;
-  let pending: PendingAmounts = {};
+  let pending: PendingContext = {};
   let followsEvent = false;
 
   /** Returns null, and logs nothing, if `text` is blank or no code is active. */
@@ -31,6 +31,12 @@ export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
       followsEvent = false;
     }
     const parsed = parseTranscript(text);
+    if (parsed.questionedDrugIds.length > 0) {
+      pending.question = {
+        drugIds: parsed.questionedDrugIds,
+        spokenAtMs: endedAtMs,
+      };
+    }
     const utterance = {
       store,
       pending,
@@ -44,7 +50,7 @@ export function createTranscriptHandler({codeStore}: {codeStore: CodeStore}) {
     followsEvent = hasClinicalEffect;
     if (!hasClinicalEffect && parsed.drugIds.length > 0) {
       pending.dose = undefined;
-      pending.drugTalk = {drugIds: parsed.drugIds, spokenAtMs: endedAtMs};
+      pending.unloggedDrugs = {drugIds: parsed.drugIds, spokenAtMs: endedAtMs};
     }
     if (
       !hasClinicalEffect ||

@@ -1,7 +1,7 @@
 import type {EventContent, MentionCues} from '@modules/codes/eventContent';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';
-import {getRecentMentions, type PendingAmounts} from '../helpers/followUps';
+import {getRecentMentions, type PendingContext} from '../helpers/followUps';
 
 /** One final result, and the code that it applies to. */
 export type Utterance = {
@@ -11,7 +11,7 @@ export type Utterance = {
   /** False if other talk came after the last event, so that "it" or a number may be about that. */
   followsEvent: boolean;
   /** Updated in place, and passed on to the next utterance. */
-  pending: PendingAmounts;
+  pending: PendingContext;
 };
 
 export function getOrigin({rawTranscript, spokenAtMs}: Utterance) {

@@ -67,6 +67,22 @@ const resolvePoliteOrder: AmbiguityRule = (term, index, terms) => {
   return isOrder ? retag(term, 'opener') : undefined;
 };
 
+/** "Amio 300 is the first dose" explains a dose. */
+const resolveDefinition: AmbiguityRule = (term, index, terms) => {
+  if (!term.tags.copula || !terms[index + 1]?.tags.definite) {
+    return undefined;
+  }
+  const previous = terms[index - 1];
+  const noun = findNext(
+    terms,
+    index + 1,
+    t => !t.tags.portion && (isModifier(t) || t.tags.unknown),
+  );
+  return (previous?.quantity || isDrug(previous)) && noun?.tags.portion
+    ? retag(term, 'doubt', 'copula')
+    : undefined;
+};
+
 /** An auxiliary before its subject asks a question: "do we", "is the epi in". */
 const resolveInversion: AmbiguityRule = (term, index, terms) => {
   if (!term.tags.auxiliary) {
@@ -142,6 +158,7 @@ export const VERB_RULES = [
   resolveDiluent,
   resolveIn,
   resolvePoliteOrder,
+  resolveDefinition,
   resolveInversion,
   resolveFetch,
   resolveDrawingUp,

@@ -1,14 +1,8 @@
-import {
-  hasQuantity,
-  hasTag,
-  hasVerb,
-  isCompleted,
-  isImperative,
-} from '../clauseQueries';
+import {hasTag, hasVerb, isImperative} from '../clauseQueries';
 import type {Tag, Tags} from '../lexicon/tags';
 import type {Blocker, Clause} from '../lexicon/types';
-import {isPlausibleQuantity} from '../matching/plausibility';
-import {findNext, findPrevious, isDrug, isModifier} from '../termQueries';
+import {findNext, findPrevious, isModifier} from '../termQueries';
+import {isHistory} from './isHistory';
 
 /** In order of precedence: "did we hold the epi" is a question, and cancels nothing. */
 const BLOCKING_TAGS: readonly (readonly [Tag, Blocker])[] = [
@@ -48,60 +42,6 @@ export function findWordBlocker({terms}: Clause): Blocker | undefined {
   ]?.[1];
 }
 
-/** "Two rounds of epi", "three epis" and "shocked three times" count past events. */
-function isTally({terms, head}: Clause): boolean {
-  if (!head || !(isDrug(head) || head.concept?.type === 'shock')) {
-    return false;
-  }
-  const count = terms[terms.indexOf(head) - 1]?.quantity;
-  const isBareCount =
-    count &&
-    !count.unit &&
-    count.value > 1 &&
-    count.value < 10 &&
-    !isPlausibleQuantity(head, count);
-  return (
-    isBareCount ||
-    terms.some(({quantity}) => quantity?.unit === 'count' && quantity.value > 1)
-  );
-}
-
-/** "He was in VF" is history; "epi was given" and "glucose was 45" are reports. */
-function isPastState(clause: Clause): boolean {
-  const {terms, head} = clause;
-  const pastIndex = terms.findIndex(term => term.tags.past);
-  if (!head || pastIndex < 0) {
-    return pastIndex >= 0;
-  }
-  const isResult = head.concept?.type === 'diagnostic' && hasQuantity(clause);
-  const isPassive =
-    terms[pastIndex]?.tags.copula &&
-    head.concept?.type !== 'rhythm' &&
-    !hasTag(clause, 'unknown') &&
-    isCompleted(clause);
-  // "That was the fourth shock" names the one just given.
-  const isNumbered =
-    terms[pastIndex - 1]?.tags.pronoun &&
-    head.concept?.type === 'shock' &&
-    terms.some(term => term.ordinal);
-  return !isResult && !isPassive && !isNumbered;
-}
-
-/** "Sarah gave epi" reports; "security gave Narcan" tells what others did. */
-function isByThirdParty({terms, head}: Clause): boolean {
-  return terms.some((term, index) => {
-    const subject = terms[index - 1]?.tags;
-    const isActivePast =
-      term.tags.active ||
-      (term.tags.completion &&
-        term.tags.administer &&
-        !term.tags.in &&
-        head &&
-        term.start < head.start);
-    return isActivePast && subject?.unknown && !subject.name;
-  });
-}
-
 /** The object of a preposition is talked about: "causes of PEA", "for the VF". */
 function isTopic({terms, head}: Clause): boolean {
   if (!head || head.concept?.mood) {
@@ -110,7 +50,13 @@ function isTopic({terms, head}: Clause): boolean {
   const headIndex = terms.indexOf(head);
   const preposition = findPrevious(terms, headIndex, isModifier);
   if (preposition?.tags.of) {
-    return terms[terms.indexOf(preposition) - 1]?.tags.unknown === true;
+    // "For the first dose of amio".
+    const ofIndex = terms.indexOf(preposition);
+    const noun = terms[ofIndex - 1]?.tags;
+    return Boolean(
+      noun?.unknown ||
+        (noun?.portion && findPrevious(terms, ofIndex, isModifier)?.tags.topic),
+    );
   }
   // "Stop for a pulse check" orders the check.
   const isPurpose =
@@ -126,7 +72,7 @@ function isTopic({terms, head}: Clause): boolean {
 function isNonFinite({terms}: Clause): boolean {
   return terms.some(({tags, concept}, index) => {
     const previous = terms[index - 1]?.tags;
-    return tags.order || concept?.mood === 'order'
+    return tags.order || concept?.mood === 'order' || concept?.type === 'shock'
       ? previous?.to
       : tags.progress && previous?.topic;
   });
@@ -139,7 +85,11 @@ function isHandover({terms, head}: Clause): boolean {
     terms[headIndex - 1]?.tags.definite &&
       terms[headIndex + 1]?.tags.preposition &&
       findNext(terms, headIndex + 1, isModifier)?.tags.unknown &&
-      terms.some(({tags}) => tags.order && (tags.administer || tags.place)),
+      terms.some(({tags}) =>
+        tags.order
+          ? tags.administer || tags.place
+          : tags.active && terms[headIndex + 1]?.tags.to,
+      ),
   );
 }
 
@@ -173,7 +123,7 @@ export function findBlocker(clause: Clause): Blocker | undefined {
   if (blocker) {
     return blocker;
   }
-  if (isTally(clause) || isPastState(clause) || isByThirdParty(clause)) {
+  if (isHistory(clause)) {
     return 'history';
   }
   if (isNonFinite(clause) || isHandover(clause)) {

@@ -96,7 +96,8 @@ const coversNegatedObject: Scope = (source, target) => {
   }
   return (
     target.isContinuation === true &&
-    hasTag(source, 'prohibition') &&
+    (hasTag(source, 'prohibition') ||
+      (hasTag(source, 'denial') && source.head?.concept?.type === 'shock')) &&
     isFinding(target.head) &&
     !isFinding(source.head) &&
     !hasVerb(target)

@@ -153,6 +153,7 @@ export function removeCancelled(entries: Entry[], content: EventContent): void {
     .find(
       ({command}) =>
         command.cues.kind !== 'completion' &&
+        !command.cues.isInProgress &&
         command.content.label === content.label,
     );
   if (cancelled) {

@@ -4,7 +4,8 @@ import type {
   MentionKind,
 } from '@modules/codes/eventContent';
 import type {RecordCommand, VoiceCommand} from '../../types';
-import {hasTag} from '../clauseQueries';
+import {findWordBlocker} from '../classification/findBlocker';
+import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {
   ClassifiedClause,
   Concept,
@@ -84,17 +85,38 @@ export function getMentionKind(clause: ClassifiedClause): MentionKind {
   const isCompletion =
     mood === 'completion' ||
     (!hasTag(clause, 'fetch') &&
-      verbs.some(({tags}) => tags.completion && !(isCaused && tags.trailing)));
+      verbs.some(
+        ({tags}) =>
+          tags.completion && !tags.progress && !(isCaused && tags.trailing),
+      ));
   if (isCompletion) {
     return 'completion';
   }
   return isOrder ? 'order' : 'readBack';
 }
 
+/** "It's already in", but not "we already gave it earlier". */
+export function isAlreadyGiven(clause: ClassifiedClause): boolean {
+  const {blocker, terms} = clause;
+  return (
+    blocker === 'history' &&
+    hasTag(clause, 'already') &&
+    findVerbs(clause, ['administer']).some(({tags}) => !tags.order) &&
+    !findWordBlocker({...clause, terms: terms.filter(t => !t.tags.already)}) &&
+    countUnknownWords(clause) === 0
+  );
+}
+
 export function getCues(clause: ClassifiedClause): MentionCues {
   const ordinal = clause.terms.find(term => term.ordinal)?.ordinal;
+  const kind = getMentionKind(clause);
+  const isInProgress =
+    kind === 'readBack' &&
+    (clause.head?.concept?.mood === 'progress' ||
+      clause.verbs.some(verb => verb.tags.progress));
   return {
-    kind: getMentionKind(clause),
+    kind,
+    ...(isInProgress && {isInProgress}),
     ...(hasTag(clause, 'repeat') && {isRepeat: true}),
     ...(ordinal !== undefined && {ordinal}),
   };
@@ -109,6 +131,9 @@ export function createRecord(
     kind: 'record',
     content,
     cues: {...getCues(clause), ...cues},
+    ...((hasTag(clause, 'past') || hasTag(clause, 'perfect')) && {
+      isPastTense: true,
+    }),
     ...(hasTag(clause, 'corrected') && {
       corrects: clause.head?.tags.corrected ? 'name' : 'quantity',
     }),

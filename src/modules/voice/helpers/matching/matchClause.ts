@@ -1,7 +1,13 @@
 import type {RecordCommand, VoiceCommand} from '../../types';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {ClassifiedClause, ConceptType} from '../lexicon/types';
-import {findVerbs, hasVerbOf, type Matcher, type Statement} from './evidence';
+import {
+  findVerbs,
+  hasVerbOf,
+  isAlreadyGiven,
+  type Matcher,
+  type Statement,
+} from './evidence';
 import {matchCompressions, matchPulseCheck} from './matchCompressions';
 import {createDrugRecord, matchDrug} from './matchDrug';
 import {
@@ -57,7 +63,7 @@ function createCancellableRecord(statement: Statement): RecordCommand | null {
   }
 }
 
-/** "Hold the epi", "don't give the epi", "don't shock" and "scratch that epi". */
+/** "Hold the epi", "don't shock", "I didn't give the epi" and "scratch that epi". */
 function matchCancellation(statement: Statement): VoiceCommand[] {
   const {blocker, terms, head, verbs} = statement;
   const isStopped = hasVerbOf(statement, ['stop']) && !statement.concept.mood;
@@ -65,9 +71,11 @@ function matchCancellation(statement: Statement): VoiceCommand[] {
     terms[0]?.tags.prohibition === true &&
     verbs.every(verb => verb.tags.administer && verb.tags.order) &&
     countUnknownWords(statement) === 0;
+  const isOmitted =
+    hasTag(statement, 'omission') && !hasTag(statement, 'questionTag');
   const isScratched = terms[0]?.tags.undo === true && terms[0] !== head;
   const isCancelled = blocker
-    ? blocker === 'negation' && (isProhibited || isScratched)
+    ? blocker === 'negation' && (isProhibited || isScratched || isOmitted)
     : isStopped;
   // "Don't give another" leaves the earlier order in place.
   const record =
@@ -96,6 +104,10 @@ export function matchClause(
   }
   const {concept} = head;
   const statement = {...clause, head, concept, isTyped};
+  if (concept.type === 'drug' && isAlreadyGiven(clause)) {
+    const {content} = createDrugRecord(statement);
+    return [{kind: 'complete', content}];
+  }
   const cancellation = matchCancellation(statement);
   // Charging is preparation, and its energy is wanted all the same.
   const isAllowed =

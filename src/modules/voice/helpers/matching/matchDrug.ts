@@ -2,12 +2,13 @@ import {createDrugContent} from '@modules/codes/helpers/createContent';
 import type {RecordCommand} from '../../types';
 import {countUnknownWords, hasTag} from '../clauseQueries';
 import type {Quantity, Term, VerbFamily} from '../lexicon/types';
-import {findNext, findPrevious, getDoseUnit} from '../termQueries';
+import {findNext, findPrevious, getDoseUnit, hasDoseUnit} from '../termQueries';
 import {
   createRecord,
   findVerbs,
   hasVerbOf,
   isBareName,
+  isDefinite,
   type Matcher,
   type Statement,
 } from './evidence';
@@ -89,14 +90,27 @@ function isInfusion(statement: Statement, dose: Quantity | undefined): boolean {
   ) {
     return true;
   }
-  const isSustained = findVerbs(statement, ['start', 'infuse']).some(
+  const infusionVerbs = findVerbs(statement, ['start', 'infuse']);
+  // "Start levo at 5 mics" leaves out "per minute".
+  const hasRate =
+    infusionVerbs.length > 0 &&
+    terms.some(
+      (term, index) => hasDoseUnit(term.quantity) && terms[index - 1]?.tags.at,
+    );
+  const isSustained = infusionVerbs.some(
     ({tags}) => !tags.weak && (tags.infuse || !tags.order),
   );
   if (concept.isInfusion) {
-    return isSustained || (!dose && !hasTag(statement, 'bolus'));
+    return (
+      (!hasTag(statement, 'bolus') &&
+        (!dose || findVerbs(statement, ['administer']).length === 0)) ||
+      isSustained
+    );
   }
   const isBolusDose = dose && isPlausibleDose(concept.id, dose);
-  return concept.isInfusible === true && isSustained && !isBolusDose;
+  return (
+    concept.isInfusible === true && (hasRate || (isSustained && !isBolusDose))
+  );
 }
 
 export function createDrugRecord(statement: Statement): RecordCommand {
@@ -127,16 +141,21 @@ function isDoseReadBack(statement: Statement): boolean {
     countUnknownWords(statement) <= 1 &&
     !terms.some(
       (term, index) =>
-        index > headIndex &&
         term.tags.copula &&
-        !terms[index - 1]?.tags.subject,
+        (index > headIndex
+          ? !terms[index - 1]?.tags.subject
+          : terms[index - 1]?.tags.portion),
     ) &&
     !hasVerbOf(statement, ['possess', 'result', 'resume', 'observe'])
   );
 }
 
 export const matchDrug: Matcher = statement => {
-  if (hasVerbOf(statement, ['stop'])) {
+  // "There's amio in the line" says where a drug is.
+  const isExistential =
+    statement.terms.some(({tags}) => tags.subject && tags.possess) &&
+    !isDefinite(statement);
+  if (isExistential || hasVerbOf(statement, ['stop'])) {
     return [];
   }
   const isEvent =

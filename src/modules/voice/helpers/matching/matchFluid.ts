@@ -13,8 +13,10 @@ import {getVolumeMl, isVolume, MIN_FLUID_ML} from './plausibility';
 const MIN_FLUSH_ML = 5;
 
 export const matchFluid: Matcher = statement => {
+  // "Saline at 125" is a rate.
   const volume = statement.terms.find(
-    ({quantity}) => quantity && isVolume(quantity),
+    ({quantity}, index) =>
+      quantity && isVolume(quantity) && !statement.terms[index - 1]?.tags.at,
   )?.quantity;
   const volumeMl = volume && getVolumeMl(volume);
   const isFlush = volume

@@ -11,7 +11,12 @@ import {
   isAmount,
   isPlainFiller,
 } from '../termQueries';
-import {createRecord, findVerbs, getMentionKind} from './evidence';
+import {
+  createRecord,
+  findVerbs,
+  getMentionKind,
+  isAlreadyGiven,
+} from './evidence';
 import {getVolumeMl, isEnergy, isVolume} from './plausibility';
 
 /** A bare number up to this is probably the end of a count. */
@@ -95,6 +100,9 @@ export function matchFragment(clause: ClassifiedClause): VoiceCommand[] {
     const isHypothetical =
       clause.blocker !== 'negation' || hasTag(clause, 'prohibition');
     return isHypothetical ? [] : [{kind: 'scratch'}];
+  }
+  if (isAlreadyGiven(clause)) {
+    return [{kind: 'complete'}];
   }
   const isDelivery =
     hasTag(clause, 'shockVerb') && countUnknownWords(clause) === 0;

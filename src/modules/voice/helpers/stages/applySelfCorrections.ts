@@ -1,6 +1,7 @@
 import {retag} from '../lexicon/createTerm';
 import {addTags} from '../lexicon/tags';
 import type {Term} from '../lexicon/types';
+import {isPlausibleQuantity} from '../matching/plausibility';
 import {
   findNeighborIndex,
   findNext,
@@ -45,14 +46,26 @@ function findMarkerStart(terms: readonly Term[], end: number): number {
   return terms.slice(start, end).some(t => t.tags.correction) ? start : -1;
 }
 
+/** The number of "no, 100 of lidocaine" belongs to what follows; that of "sorry 300, tube's in" does not. */
+function isAmountOfOther({quantity}: Term, next: Term, subject?: Term) {
+  if (isDrugOrFluid(next)) {
+    return subject !== undefined && subject.concept?.id !== next.concept?.id;
+  }
+  const fitsSubject =
+    subject && quantity && isPlausibleQuantity(subject, quantity);
+  return (
+    !fitsSubject || (!next.concept?.mood && isPlausibleQuantity(next, quantity))
+  );
+}
+
 /** "Amio one fifty, sorry, three hundred" keeps only the second number. */
-function correctQuantity(output: Term[], term: Term, object?: Term): boolean {
+function correctQuantity(output: Term[], term: Term, next?: Term): boolean {
   const markerStart = findMarkerStart(output, output.length);
-  if (markerStart < 0 || (object?.concept && !isDrugOrFluid(object))) {
+  if (markerStart < 0) {
     return false;
   }
   const subject = findPrevious(output, markerStart, t => !t.concept);
-  if (subject && object?.concept && subject.concept?.id !== object.concept.id) {
+  if (next?.concept && isAmountOfOther(term, next, subject)) {
     return false;
   }
   output.length = markerStart;

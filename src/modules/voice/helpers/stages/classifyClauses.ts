@@ -24,10 +24,21 @@ function findVerbs({terms, head}: Clause): Term[] {
   const leading = collect(terms.slice(0, headIndex).reverse()).filter(
     verb => !(head && copula && verb.tags.order && verb.start < copula.start),
   );
+  // In "amio, let's go through the causes", the order has another object.
+  const trailing = collect(terms.slice(headIndex + 1)).filter(
+    verb =>
+      !head ||
+      !verb.tags.order ||
+      verb.tags.trailing ||
+      hasDose ||
+      !terms.some(
+        term => term.tags.unknown && !term.tags.name && term.start > verb.start,
+      ),
+  );
   return [
     // Before its noun, "in" is a preposition.
     ...leading.filter(term => !head || !term.tags.in),
-    ...collect(terms.slice(headIndex + 1)),
+    ...trailing,
   ];
 }
 

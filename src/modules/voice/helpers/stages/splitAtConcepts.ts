@@ -51,6 +51,7 @@ function isLeading(term: Term): boolean {
       tags.doubt ||
       (tags.future && tags.embedding) ||
       tags.auxiliary ||
+      tags.copula ||
       tags.possess ||
       (tags.observe && !tags.place && !tags.trailing),
   );
@@ -74,6 +75,15 @@ function findBoundary(
       !term.tags.trailing &&
       (first.concept?.mood ||
         terms.slice(firstStart, boundary - 1).some(isVerb));
+    // In "bicarb is 12 on the gas", the copula stays with its subject.
+    if (
+      boundary === firstIndex + 2 &&
+      term?.tags.copula &&
+      !term.tags.question &&
+      terms[boundary]?.quantity
+    ) {
+      break;
+    }
     const isSecondPart = term?.quantity
       ? belongsToNext(terms, boundary - 1, first, second, firstStart)
       : term && (isLeading(term) || isSecondVerb);

@@ -7,6 +7,7 @@ import {
   isPlainFiller,
   isSeparator,
 } from '../termQueries';
+import {isSpeakerChange} from './speakerChanges';
 import {splitAtConcepts} from './splitAtConcepts';
 
 const LINK_STRENGTHS: Record<Link, number> = {
@@ -140,7 +141,12 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
       if (LINK_STRENGTHS[link] >= LINK_STRENGTHS[pendingLink ?? 'none']) {
         pendingLink = link;
       }
-    } else if (!current || pendingLink || opensClause(terms, term, index)) {
+    } else if (
+      !current ||
+      pendingLink ||
+      opensClause(terms, term, index) ||
+      isSpeakerChange(terms, index, current)
+    ) {
       segments.push({terms: [term], link: pendingLink ?? 'none'});
       pendingLink = undefined;
     } else {
