@@ -9,7 +9,7 @@ import {Typography} from './Typography';
 
 const INDICATOR_INSET = 4;
 /** The tabs share one row, so their labels cannot grow as far as other text. */
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_SCALE = 1.1;
 
 type Props<Value> = {
   tabs: readonly Choice<Value>[];

@@ -34,7 +34,8 @@ export function ScreenHeader({title, subtitle, onBack, children}: Props) {
         <Typography
           role="heading"
           variant={onBack ? 'titleLarge' : 'headlineLarge'}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          // A tab's title is large already, and would wrap beside a control.
+          maxFontSizeMultiplier={!onBack && children ? 1 : MAX_TITLE_SCALE}>
           {title}
         </Typography>
         {subtitle !== undefined && (

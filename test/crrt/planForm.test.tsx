@@ -163,6 +163,12 @@ test('a picked end sets the hours remaining', async () => {
   expect(screen.getByLabelText('Hours remaining')).toHaveDisplayValue('21.5');
 });
 
+test('under an older balance, the hours say when they count from', async () => {
+  await launchWithPlan();
+  await advanceClock(50 * MINUTE_MS);
+  expect(screen.getByLabelText('Hours from 10:00')).toHaveDisplayValue('20');
+});
+
 test('downtime that fills the window shows Insufficient time', async () => {
   await launchWithPlan({hoursLeft: 2});
   await typeText('Downtime', '120');

@@ -73,7 +73,11 @@ module.exports = async phone => {
   await captureState('volume-sheet');
   await tapControl('Save');
 
-  await phone.advanceClock(50 * MINUTE_MS);
+  await phone.advanceClock(10 * MINUTE_MS);
+  await scrollToText('Remove');
+  await dismissBanners();
+  await captureState('older-balance');
+  await phone.advanceClock(40 * MINUTE_MS);
   await scrollToText('Window ends');
   await captureState('stale-alert');
   await dismissBanners();

@@ -51,6 +51,6 @@ module.exports = async phone => {
   await phone.advanceClock(120 * MINUTE_MS);
   await phone.tapControl('Bag 3 of 3');
   await phone.captureState('all-bags');
-  await phone.tapControl(/^Propofol 21/);
+  await phone.tapControl(/^Propofol Empty 21/);
   await phone.captureState('empty-bag');
 };

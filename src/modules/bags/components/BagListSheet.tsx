@@ -1,7 +1,8 @@
 import {View} from 'react-native';
-import {ListRow} from '@components/ListRow';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useSheet} from '@components/sheet/useSheet';
+import {Touchable} from '@components/Touchable';
+import {Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import {describeBed} from '@modules/beds/helpers/bedLabels';
 import type {Bed} from '@modules/beds/types';
@@ -21,18 +22,23 @@ export function BagListSheet({bed, bags, onSelect}: Props) {
     <SheetLayout title={messages.bags.allBags} subtitle={describeBed(bed)}>
       <View>
         {bags.map(bag => (
-          <ListRow
+          <Touchable
             key={bag.id}
-            title={bag.name}
-            detail={describeBagRate(bag, bed.weightKg)}
             onPress={() => {
               onSelect(bag.id);
               closeSheet();
-            }}>
-            <View className="max-w-[45%] flex-row">
+            }}
+            className="min-h-14 justify-center py-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Typography variant="titleMedium" className="shrink">
+                {bag.name}
+              </Typography>
               <BagBadge bag={bag} />
             </View>
-          </ListRow>
+            <Typography variant="bodyMedium" color="muted">
+              {describeBagRate(bag, bed.weightKg)}
+            </Typography>
+          </Touchable>
         ))}
       </View>
     </SheetLayout>

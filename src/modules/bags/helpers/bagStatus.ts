@@ -5,11 +5,11 @@ const DANGER_LIMIT_MIN = 30;
 const WARNING_LIMIT_MIN = 120;
 
 /** `finished` is empty, or full for an effluent bag. */
-export type BagStatus =
+type BagStatus =
   | {state: 'finished' | 'paused'}
   | {state: 'running'; remainingMin: number};
 
-export type BagTone = 'danger' | 'warning' | 'success' | 'muted';
+type BagTone = 'danger' | 'warning' | 'success' | 'muted';
 
 /** When the bag is, or was, finished. Null while it is paused with volume left. */
 export function getFinishAtMs({checkpoint, rateMlH}: Bag): number | null {

@@ -24,7 +24,7 @@ export function getFlowMessages(bag: Pick<Bag, 'isEffluent'>) {
 }
 
 /** `04:10`, or `04:10 (Tomorrow)` when more than 12 hours from `nowMs`. */
-export function formatBagTime(timestamp: Timestamp, nowMs: number): string {
+function formatBagTime(timestamp: Timestamp, nowMs: number): string {
   const time = formatClockTime(timestamp);
   return Math.abs(timestamp.epochMs - nowMs) <= SHIFT_MS
     ? time

@@ -3,7 +3,7 @@ import {Panel} from '@components/Panel';
 import {formatDueTime} from '@helpers/formatDueTime';
 import {formatQuantity} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
-import {formatSignedMl} from '../helpers/formatCrrt';
+import {formatSignedMl, getHoursLabel} from '../helpers/formatCrrt';
 import type {PlanEditor} from '../hooks/usePlanEditor';
 import type {CrrtWindow} from '../types';
 import {FieldGrid} from '@components/form/FieldGrid';
@@ -26,6 +26,7 @@ export function GoalPanel({editor}: {editor: PlanEditor}) {
         <WindowFields
           balanceLabel={text.balance}
           balanceHint={text.balanceHint}
+          hoursLabel={getHoursLabel(plan.window, editor.nowMs)}
           savedBalance={
             plan.window && (
               <ValueTile

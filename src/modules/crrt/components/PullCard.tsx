@@ -82,7 +82,10 @@ export function PullCard({editor}: {editor: PlanEditor}) {
                 isTabular>
                 {pull ?? title}
                 {hasPull && (
-                  <Typography variant="titleLarge" color={color}>
+                  <Typography
+                    variant="titleLarge"
+                    maxFontSizeMultiplier={1}
+                    color={color}>
                     {' mL/h'}
                   </Typography>
                 )}

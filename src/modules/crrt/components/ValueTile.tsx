@@ -19,7 +19,7 @@ export function ValueTile({label, value, actionHint, onPress}: Props) {
       aria-label={`${label}: ${value}`}
       accessibilityHint={actionHint}
       onPress={onPress}
-      className="min-h-14 justify-center gap-0.5 rounded-button bg-raised px-3 py-2">
+      className="min-h-14 grow gap-0.5 rounded-button bg-raised px-3 py-2">
       <Typography variant="bodySmall" color="muted">
         {label}
       </Typography>

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {ActionButton} from '@components/ActionButton';
 import {ListRow} from '@components/ListRow';
 import {formatMessage} from '@helpers/formatMessage';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {messages} from '@locales/messages';
 import {
   describeVolumeStatus,
@@ -34,27 +35,30 @@ type Props = {
 
 export function VolumeRow({volume, window, nowMs, onEdit, onGiven}: Props) {
   const title = describeVolume(volume);
+  const isLargeText = useIsLargeText();
+  const rowProps = {
+    title,
+    detail: describeVolumeStatus(volume, window, nowMs),
+    accessibilityHint: text.edit,
+    onPress: onEdit,
+    ...STATE_STYLES[getVolumeState(volume, window, nowMs)],
+  };
+
+  if (volume.status !== 'pending') {
+    return <ListRow {...rowProps} />;
+  }
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <ListRow
-          title={title}
-          detail={describeVolumeStatus(volume, window, nowMs)}
-          accessibilityHint={text.edit}
-          onPress={onEdit}
-          {...STATE_STYLES[getVolumeState(volume, window, nowMs)]}>
-          {/* Null omits the chevron, whose space the button takes. */}
-          {volume.status === 'pending' ? null : undefined}
-        </ListRow>
+    <View className={isLargeText ? '' : 'flex-row items-center gap-2'}>
+      <View className={isLargeText ? '' : 'flex-1'}>
+        {/* Null omits the chevron, whose space the button takes. */}
+        <ListRow {...rowProps}>{null}</ListRow>
       </View>
-      {volume.status === 'pending' && (
-        <ActionButton
-          variant="secondary"
-          label={text.statuses.given}
-          aria-label={formatMessage(text.markGiven, {volume: title})}
-          onPress={onGiven}
-        />
-      )}
+      <ActionButton
+        variant="secondary"
+        label={text.statuses.given}
+        aria-label={formatMessage(text.markGiven, {volume: title})}
+        onPress={onGiven}
+      />
     </View>
   );
 }

@@ -19,12 +19,18 @@ const GOAL_CHOICES = (['remove', 'even', 'gain'] as const).map(value => ({
 type Props = {
   balanceLabel: string;
   balanceHint: string;
+  hoursLabel?: string;
   /** Replaces the balance field, its sign and its hint. */
   savedBalance?: ReactNode;
 };
 
 /** The goal, balance, hours and downtime of the enclosing FormProvider. */
-export function WindowFields({balanceLabel, balanceHint, savedBalance}: Props) {
+export function WindowFields({
+  balanceLabel,
+  balanceHint,
+  hoursLabel = fields.hoursLeft,
+  savedBalance,
+}: Props) {
   const {control} = useFormContext<WindowValues>();
   const [direction, balanceText] = useWatch({
     control,
@@ -64,7 +70,7 @@ export function WindowFields({balanceLabel, balanceHint, savedBalance}: Props) {
         <NumberField
           control={control}
           name="hoursLeft"
-          label={fields.hoursLeft}
+          label={hoursLabel}
           unit="h"
         />
         <NumberField

@@ -1,9 +1,14 @@
 import {formatMessage} from '@helpers/formatMessage';
 import {formatQuantity} from '@helpers/formatNumber';
+import {formatClockTime} from '@helpers/formatTimestamp';
+import {MINUTE_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
-import type {IoItem, ScheduledVolume} from '../types';
+import type {CrrtWindow, IoItem, ScheduledVolume} from '../types';
 
 const {crrt: text} = messages;
+
+/** From this age of the balance, the hours since it differ noticeably from the hours from now. */
+const NOTICEABLE_AGE_MS = 15 * MINUTE_MS;
 
 /** Whole milliliters: `1,500 mL`. */
 export function formatMl(volumeMl: number): string {
@@ -29,6 +34,18 @@ export function formatGoal(goalNetMl: number): string {
   return `${goalNetMl < 0 ? remove : gain} ${formatMl(Math.abs(goalNetMl))}`;
 }
 
+/** The hours count from the balance, so an older balance puts its time in the label. */
+export function getHoursLabel(
+  window: CrrtWindow | null,
+  nowMs: number,
+): string {
+  return window && nowMs - window.balanceRecordedAt.epochMs >= NOTICEABLE_AGE_MS
+    ? formatMessage(text.fields.hoursFrom, {
+        time: formatClockTime(window.balanceRecordedAt),
+      })
+    : text.fields.hoursLeft;
+}
+
 export function getIoLabel({
   name,
   category,
@@ -41,7 +58,7 @@ export function getIoLabel({
   return name ?? standardLabel;
 }
 
-export function getVolumeLabel({name, kind}: ScheduledVolume): string {
+function getVolumeLabel({name, kind}: ScheduledVolume): string {
   return name === '' ? text.volumes.kinds[kind] : name;
 }
 

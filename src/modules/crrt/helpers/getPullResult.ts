@@ -10,7 +10,7 @@ export const BALANCE_LIFETIME_MS = 60 * MINUTE_MS;
 /** Allows for the corrections of a network-set clock. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-export type WindowPhase = 'fresh' | 'stale' | 'ended';
+type WindowPhase = 'fresh' | 'stale' | 'ended';
 
 export type PullResult =
   | {status: 'windowEnded' | 'noRunningTime' | 'dripsChanged' | 'editedStale'}

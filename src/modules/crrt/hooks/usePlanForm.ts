@@ -12,7 +12,7 @@ import {
 import type {CrrtPlan} from '../types';
 import {useCrrtStore} from './useCrrtStore';
 
-export type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanFormOutput>;
+type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanFormOutput>;
 
 const resolver = zodResolver(planFormSchema);
 

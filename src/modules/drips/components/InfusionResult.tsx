@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
-import {Notice} from '@components/Notice';
+import {Glyph} from '@components/Glyph';
+import {TINT_CLASS_NAMES} from '@styles/tones';
 import {Typography} from '@components/Typography';
 import {
   calculateDose,
@@ -31,26 +32,31 @@ export function InfusionResult({drugName, entryMode, rateMlH, basis}: Props) {
     entryMode === 'dose'
       ? [formatRateValue(rateMlH), 'mL/h']
       : [formatDoseValue(calculateDose(rateMlH, basis).value), basis.doseUnit];
+  const tone = warning ? 'warning' : 'brand';
 
+  // The warning sits directly under the value, where the keyboard cannot hide it.
   return (
-    <View className="gap-2">
-      <View
-        accessible
-        aria-live="polite"
-        className="min-h-20 rounded-button bg-brandTint px-4 py-2">
-        <Typography variant="displaySmall" color="brand" isTabular>
-          {value}
-          <Typography variant="titleLarge" color="brand">
-            {` ${unit}`}
-          </Typography>
+    <View
+      accessible
+      aria-live="polite"
+      className={`min-h-20 rounded-button px-4 py-2 ${TINT_CLASS_NAMES[tone]}`}>
+      <Typography variant="displaySmall" color={tone} isTabular>
+        {value}
+        <Typography variant="titleLarge" color={tone}>
+          {` ${unit}`}
         </Typography>
-        <Typography variant="bodyMedium" color="muted">
-          {describeWorking(entryMode, rateMlH, basis)}
-        </Typography>
-      </View>
+      </Typography>
       {warning ? (
-        <Notice tone="warning" icon={TriangleAlert} title={warning} />
+        <View className="flex-row items-center gap-2 pb-1">
+          <Glyph icon={TriangleAlert} color={tone} size={18} />
+          <Typography variant="labelLarge" color={tone} className="flex-1">
+            {warning}
+          </Typography>
+        </View>
       ) : null}
+      <Typography variant="bodyMedium" color="muted">
+        {describeWorking(entryMode, rateMlH, basis)}
+      </Typography>
     </View>
   );
 }

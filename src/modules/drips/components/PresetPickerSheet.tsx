@@ -5,7 +5,7 @@ import {ActionButton} from '@components/ActionButton';
 import {TextField} from '@components/form/TextField';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useSheet} from '@components/sheet/useSheet';
-import {Typography} from '@components/Typography';
+import {MaxFontScaleContext, Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import {searchPresets} from '../helpers/presets';
 import {useDripPresets} from '../hooks/useDripPresets';
@@ -18,6 +18,8 @@ const text = messages.drips.presets;
 const INITIAL_ROW_COUNT = 20;
 /** In heights of the sheet. */
 const WINDOW_SIZE = 5;
+/** The action shares a row with the title. */
+const MAX_ACTION_SCALE = 1.3;
 
 type Props = {
   title: string;
@@ -42,11 +44,13 @@ export function PresetPickerSheet({
     <SheetLayout
       title={title}
       headerAction={
-        <ActionButton
-          variant="text"
-          label={text.editAll}
-          onPress={() => closeSheet(onEditPresets)}
-        />
+        <MaxFontScaleContext value={MAX_ACTION_SCALE}>
+          <ActionButton
+            variant="text"
+            label={text.editAll}
+            onPress={() => closeSheet(onEditPresets)}
+          />
+        </MaxFontScaleContext>
       }
       footer={renderFooter?.(query.trim())}
       list={
