@@ -126,12 +126,13 @@ describe('a spoken shock with the energy picker open', () => {
   });
 
   test.each([
-    ['shock delivered', 'Shock 1 · 300 J'],
-    ['shock delivered at 360 joules', 'Shock 1 · 360 J'],
-  ])('with 300 J picked, "%s" logs %s', async (phrase, description) => {
+    ['300', 'shock delivered', 'Shock 1 · 300 J'],
+    ['200', 'shock delivered', 'Shock 1 · 200 J'],
+    ['300', 'shock delivered at 360 joules', 'Shock 1 · 360 J'],
+  ])('with %s J picked, "%s" logs %s', async (energy, phrase, description) => {
     await startCode();
     await tapControls('Pulse Check', 'VF');
-    await tapControl('300', 'radio');
+    await tapControl(energy, 'radio');
     await speakPhrase(phrase);
     const shocks = getLatestEntries().filter(row => row.includes('Shock'));
     expect(shocks).toEqual([expect.stringContaining(description)]);

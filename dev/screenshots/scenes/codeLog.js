@@ -6,7 +6,7 @@ const ROOM_TALK = [
 ];
 
 const LONG_NOTE =
-  'Attending at bedside, family updated by the charge nurse, and the cath lab team is on its way from home. '.repeat(
+  'Attending at bedside, the chaplain is with the family in the quiet room, and the night supervisor is on the way. '.repeat(
     3,
   );
 
@@ -135,7 +135,6 @@ module.exports = async phone => {
 
   await page.evaluate(corruptRecords, '/event/');
   await phone.callControl('relaunchApp');
-  await tapControl('Dismiss');
   await tapText('02:12');
   await captureState('empty');
   await tapControl('Back');

@@ -30,6 +30,8 @@ module.exports = async phone => {
   await captureState('vf');
   await scrollToText('Totals');
   await captureState('totals');
+  await scrollToText('Key times');
+  await captureState('keyTimes');
 
   await tapControl('Share summary');
   await captureState('shareText');

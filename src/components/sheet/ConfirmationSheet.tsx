@@ -1,6 +1,7 @@
 import {messages} from '@locales/messages';
 import {ActionButton} from '../ActionButton';
 import {Typography} from '../Typography';
+import {GuardedSheet} from './GuardedSheet';
 import {SheetLayout} from './SheetLayout';
 import {useSheet} from './useSheet';
 
@@ -12,7 +13,7 @@ type Props = {
   onConfirm: () => void;
 };
 
-/** Asks before a destructive action. */
+/** Asks before a destructive action. A double tap on the control that opens it cannot confirm it. */
 export function ConfirmationSheet({
   title,
   detail,
@@ -21,25 +22,27 @@ export function ConfirmationSheet({
 }: Props) {
   const {closeSheet} = useSheet();
   return (
-    <SheetLayout
-      title={title}
-      footer={
-        <>
-          <ActionButton
-            isLarge
-            variant="danger"
-            label={confirmLabel}
-            onPress={() => closeSheet(onConfirm)}
-          />
-          <ActionButton
-            isLarge
-            variant="secondary"
-            label={messages.common.cancel}
-            onPress={() => closeSheet()}
-          />
-        </>
-      }>
-      <Typography color="muted">{detail}</Typography>
-    </SheetLayout>
+    <GuardedSheet>
+      <SheetLayout
+        title={title}
+        footer={
+          <>
+            <ActionButton
+              isLarge
+              variant="danger"
+              label={confirmLabel}
+              onPress={() => closeSheet(onConfirm)}
+            />
+            <ActionButton
+              isLarge
+              variant="secondary"
+              label={messages.common.cancel}
+              onPress={() => closeSheet()}
+            />
+          </>
+        }>
+        <Typography color="muted">{detail}</Typography>
+      </SheetLayout>
+    </GuardedSheet>
   );
 }

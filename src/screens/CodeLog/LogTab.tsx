@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {Panel} from '@components/Panel';
+import {GuardedSheet} from '@components/sheet/GuardedSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {useSubjectValue} from '@hooks/useSubjectValue';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {isVoided} from '@modules/codes/helpers/eventPredicates';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {EditEventSheet} from './edit/EditEventSheet';

@@ -6,13 +6,11 @@ import {ActionButton} from '@components/ActionButton';
 import {EmptyState} from '@components/EmptyState';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {ScreenHeader} from '@components/ScreenHeader';
-import {ConfirmationSheet} from '@components/sheet/ConfirmationSheet';
 import {useSheet} from '@components/sheet/useSheet';
-import {formatMessage} from '@helpers/formatMessage';
-import {formatClockTime, formatIsoDate} from '@helpers/formatTimestamp';
+import {formatIsoDate} from '@helpers/formatTimestamp';
 import {useSubjectValue} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
+import {DeleteCodeSheet} from '@modules/codes/components/DeleteCodeSheet';
 import {useActiveCode} from '@modules/codes/hooks/useActiveCode';
 import {useCodeStore} from '@modules/codes/hooks/useCodeStore';
 import type {Code} from '@modules/codes/types';
@@ -51,20 +49,10 @@ export function CodesScreen({navigation}: TabScreenProps<'Codes'>) {
   const confirmDeletion = useCallback(
     (code: Code) =>
       openSheet(
-        <GuardedSheet>
-          <ConfirmationSheet
-            title={formatMessage(text.deleteTitle, {
-              time: formatClockTime(code.startedAt),
-            })}
-            detail={
-              code.status === 'active'
-                ? text.deleteActiveDetail
-                : text.deleteDetail
-            }
-            confirmLabel={text.deleteConfirm}
-            onConfirm={() => codeStore.deleteCode(code.id)}
-          />
-        </GuardedSheet>,
+        <DeleteCodeSheet
+          code={code}
+          onConfirm={() => codeStore.deleteCode(code.id)}
+        />,
       ),
     [codeStore, openSheet],
   );

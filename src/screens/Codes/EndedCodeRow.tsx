@@ -18,8 +18,6 @@ import type {Code, Outcome} from '@modules/codes/types';
 import {DeleteCodeButton} from './DeleteCodeButton';
 import {describeCounts} from './describeCounts';
 
-const text = messages.codeList;
-
 const OUTCOME_BADGES: Record<
   Outcome,
   Omit<ComponentProps<typeof Badge>, 'label'>
@@ -81,7 +79,7 @@ export const EndedCodeRow = memo(function EndedCodeRowView({
           </Typography>
           {reviewCount > 0 && (
             <Typography variant="labelLarge" color="warning">
-              {formatCount(text.entriesToCheck, reviewCount)}
+              {formatCount(messages.codeLog.review.count, reviewCount)}
             </Typography>
           )}
         </Touchable>

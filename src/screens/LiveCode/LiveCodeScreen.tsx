@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {distinctUntilChanged, filter, map, merge} from 'rxjs';
+import {DoubleTapGuard} from '@components/DoubleTapGuard';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext} from '@components/Typography';
-import {DoubleTapGuard} from '@modules/codes/components/DoubleTapGuard';
 import {EndCodeSheet} from '@modules/codes/components/live/EndCodeSheet';
 import {LatestEntries} from '@modules/codes/components/live/LatestEntries';
 import {QuickButtons} from '@modules/codes/components/live/QuickButtons';

@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {combineLatest, filter, take} from 'rxjs';
+import {DoubleTapGuard} from '@components/DoubleTapGuard';
 import {GlyphButton} from '@components/GlyphButton';
 import {ScreenFrame} from '@components/ScreenFrame';
 import {useSheet} from '@components/sheet/useSheet';
 import {MaxFontScaleContext, Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
-import {DoubleTapGuard} from '@modules/codes/components/DoubleTapGuard';
 import {PulseCheckChoices} from '@modules/codes/components/live/PulseCheckChoices';
 import {TimerCards} from '@modules/codes/components/live/TimerCards';
 import {

@@ -4,7 +4,16 @@ import {isVoided} from './eventPredicates';
 import {findLast} from './findLast';
 import {isSameDrug, MERGE_WINDOW_MS} from './findMergeTarget';
 
-/** A logged bolus that a bolus `content` at `occurredAtMs` may duplicate: the same drug or another salt, within the merge window. */
+/** True for a non-voided bolus of `drugId` or of another of its salts. */
+export function isBolusOf(event: LogEvent, drugId: string): boolean {
+  return (
+    event.ordinal !== null &&
+    !isVoided(event) &&
+    isSameDrug(event, drugId, true)
+  );
+}
+
+/** A bolus within the merge window of `occurredAtMs`, which `content` may duplicate. */
 export function findNearbyDose(
   events: readonly LogEvent[],
   content: EventContent,
@@ -17,8 +26,6 @@ export function findNearbyDose(
     events,
     event =>
       Math.abs(event.occurredAt.epochMs - occurredAtMs) <= MERGE_WINDOW_MS &&
-      event.ordinal !== null &&
-      !isVoided(event) &&
-      isSameDrug(event, content.catalogId, true),
+      isBolusOf(event, content.catalogId),
   );
 }

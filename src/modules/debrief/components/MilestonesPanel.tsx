@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Typography} from '@components/Typography';
 import {formatOffset} from '@helpers/formatDuration';
 import {formatClockTimeWithSeconds} from '@helpers/formatTimestamp';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {messages} from '@locales/messages';
 import type {CodeLog} from '@modules/codes/types';
 import {getMilestones} from '../helpers/getMilestones';
@@ -9,6 +10,7 @@ import {DebriefPanel} from './DebriefPanel';
 
 export function MilestonesPanel({log}: {log: CodeLog}) {
   const milestones = getMilestones(log);
+  const isStacked = useIsLargeText();
   return (
     <DebriefPanel title={messages.debrief.milestones.title}>
       <View>
@@ -20,16 +22,26 @@ export function MilestonesPanel({log}: {log: CodeLog}) {
                 <View className="w-0.5 flex-1 bg-border" />
               )}
             </View>
-            <Typography variant="titleMedium" className="flex-1 pb-2">
-              {title}
-            </Typography>
-            <View className="items-end pb-2">
-              <Typography variant="titleMedium" isTabular>
-                {formatOffset(offsetMs)}
+            <View
+              className={`flex-1 pb-2 ${isStacked ? '' : 'flex-row gap-3'}`}>
+              <Typography
+                variant="titleMedium"
+                className={isStacked ? '' : 'flex-1'}>
+                {title}
               </Typography>
-              <Typography variant="bodySmall" color="muted" isTabular>
-                {formatClockTimeWithSeconds(time)}
-              </Typography>
+              <View
+                className={
+                  isStacked
+                    ? 'flex-row flex-wrap items-baseline gap-x-2'
+                    : 'items-end'
+                }>
+                <Typography variant="titleMedium" isTabular>
+                  {formatOffset(offsetMs)}
+                </Typography>
+                <Typography variant="bodySmall" color="muted" isTabular>
+                  {formatClockTimeWithSeconds(time)}
+                </Typography>
+              </View>
             </View>
           </View>
         ))}

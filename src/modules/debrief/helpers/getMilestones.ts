@@ -19,7 +19,7 @@ import {
 
 const {milestones} = messages.debrief;
 
-export type Milestone = {title: string; time: Timestamp; offsetMs: number};
+type Milestone = {title: string; time: Timestamp; offsetMs: number};
 
 /** The start, the first of each key intervention, every ROSC and re-arrest, and the end. */
 export function getMilestones(log: CodeLog): Milestone[] {

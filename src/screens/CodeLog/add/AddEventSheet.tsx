@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
+import {GuardedSheet} from '@components/sheet/GuardedSheet';
 import {SheetLayout} from '@components/sheet/SheetLayout';
 import type {Timestamp} from '@helpers/timestamp';
 import {EVENT_APPEARANCES} from '@modules/codes/components/EventIcon';
 import {CatalogPicker} from '@modules/codes/components/forms/CatalogPicker';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {BackButton} from '../BackButton';
 import type {MenuEntry} from './eventMenu';

@@ -2,7 +2,6 @@ import {ActionButton} from '@components/ActionButton';
 import {ConfirmationSheet} from '@components/sheet/ConfirmationSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {messages} from '@locales/messages';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 
 const text = messages.codeLog.edit;
 
@@ -23,14 +22,12 @@ export function DeleteNoteButton({hasUnsavedText, onDelete}: Props) {
       disabled={hasUnsavedText}
       onPress={() =>
         openSheet(
-          <GuardedSheet>
-            <ConfirmationSheet
-              title={text.deleteTitle}
-              detail={text.deleteDetail}
-              confirmLabel={text.deleteNote}
-              onConfirm={onDelete}
-            />
-          </GuardedSheet>,
+          <ConfirmationSheet
+            title={text.deleteTitle}
+            detail={text.deleteDetail}
+            confirmLabel={text.deleteNote}
+            onConfirm={onDelete}
+          />,
         )
       }
     />

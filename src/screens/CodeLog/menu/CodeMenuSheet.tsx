@@ -9,7 +9,7 @@ import {SheetLayout} from '@components/sheet/SheetLayout';
 import {useSheet} from '@components/sheet/useSheet';
 import {formatClockTimeWithSeconds} from '@helpers/formatTimestamp';
 import {messages} from '@locales/messages';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
+import {DeleteCodeSheet} from '@modules/codes/components/DeleteCodeSheet';
 import {useActiveCode} from '@modules/codes/hooks/useActiveCode';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {Code} from '@modules/codes/types';
@@ -68,14 +68,12 @@ export function CodeMenuSheet({store, code, onReopen, onDelete}: Props) {
             disabled={hasActiveCode}
             onPress={() =>
               openSheet(
-                <GuardedSheet>
-                  <ConfirmationSheet
-                    title={text.reopenTitle}
-                    detail={text.reopenDetail}
-                    confirmLabel={text.reopen}
-                    onConfirm={onReopen}
-                  />
-                </GuardedSheet>,
+                <ConfirmationSheet
+                  title={text.reopenTitle}
+                  detail={text.reopenDetail}
+                  confirmLabel={text.reopen}
+                  onConfirm={onReopen}
+                />,
               )
             }
           />
@@ -85,16 +83,7 @@ export function CodeMenuSheet({store, code, onReopen, onDelete}: Props) {
           tone="danger"
           title={text.delete}
           onPress={() =>
-            openSheet(
-              <GuardedSheet>
-                <ConfirmationSheet
-                  title={text.deleteTitle}
-                  detail={text.deleteDetail}
-                  confirmLabel={text.delete}
-                  onConfirm={onDelete}
-                />
-              </GuardedSheet>,
-            )
+            openSheet(<DeleteCodeSheet code={code} onConfirm={onDelete} />)
           }
         />
       </View>

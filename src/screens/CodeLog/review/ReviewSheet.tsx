@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ActionButton} from '@components/ActionButton';
+import {GuardedSheet} from '@components/sheet/GuardedSheet';
 import {messages} from '@locales/messages';
-import {GuardedSheet} from '@modules/codes/components/GuardedSheet';
 import {createAirwayContent} from '@modules/codes/helpers/createContent';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import type {LogEvent} from '@modules/codes/types';

@@ -6,7 +6,7 @@ import {ActionButton} from '@components/ActionButton';
 import {ChoiceGroup} from '@components/ChoiceGroup';
 import {NumberField} from '@components/form/NumberField';
 import {GlyphButton} from '@components/GlyphButton';
-import {Typography} from '@components/Typography';
+import {MaxFontScaleContext, Typography} from '@components/Typography';
 import {formatQuantity} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
 import {ENERGY_RULES} from './createEventSchema';
@@ -16,6 +16,8 @@ const text = messages.eventForms.shock;
 
 const MIN_STEPPER_J = 120;
 const STEP_J = 10;
+/** The largest text scale at which the stepper and the presets each fit one row. */
+const MAX_FIGURE_SCALE = 1.3;
 const PRESET_CHOICES = ['120', '150', '200', '300', '360'].map(value => ({
   value,
   label: value,
@@ -65,23 +67,25 @@ export function EnergyPicker({form}: {form: EventForm}) {
             variant="displayMedium"
             isTabular
             aria-live="polite"
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
             {formatQuantity(energyJ, ENERGY_RULES.unit)}
           </Typography>
           {renderStepButton(STEP_J)}
         </View>
       )}
-      <ChoiceGroup
-        label={text.energy}
-        isLabelHidden
-        columnCount={PRESET_CHOICES.length}
-        choices={PRESET_CHOICES}
-        value={values.amount}
-        onChange={amount => {
-          updateValues({amount});
-          setIsTyping(false);
-        }}
-      />
+      <MaxFontScaleContext value={MAX_FIGURE_SCALE}>
+        <ChoiceGroup
+          label={text.energy}
+          isLabelHidden
+          columnCount={PRESET_CHOICES.length}
+          choices={PRESET_CHOICES}
+          value={values.amount}
+          onChange={amount => {
+            updateValues({amount});
+            setIsTyping(false);
+          }}
+        />
+      </MaxFontScaleContext>
       {!isTyping && (
         <ActionButton
           variant="text"

@@ -25,7 +25,7 @@ import {
 import {createDrugSchema} from './createDrugSchema';
 import {formValuesSchema, type EventFormValues} from './eventFormValues';
 
-export type EventSchema = z.ZodType<EventContent, EventFormValues>;
+type EventSchema = z.ZodType<EventContent, EventFormValues>;
 
 export const BLOOD_PRESSURE_ID = 'bloodPressure';
 export const ENERGY_RULES = {min: 1, max: 360, unit: 'J', isInteger: true};

@@ -9,7 +9,7 @@ import {
   INTERVENTIONS,
 } from '@modules/catalog/helpers/interventions';
 import {BLOOD_PRESSURE_ID, getReadingRules} from './createEventSchema';
-import {getFormValues, type EventFormValues} from './eventFormValues';
+import type {EventFormValues} from './eventFormValues';
 import type {EventForm} from './useEventForm';
 
 const text = messages.eventForms;
@@ -89,8 +89,7 @@ export function FluidFields({
   form,
   isCorrection,
 }: Props & {isCorrection: boolean}) {
-  const isVolumePrefilled =
-    !isCorrection && form.values.amount === getFormValues(form.initial).amount;
+  const isVolumePrefilled = !isCorrection && !form.isAmountChosen;
 
   return (
     <>

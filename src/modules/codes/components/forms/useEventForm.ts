@@ -56,7 +56,10 @@ export function useEventForm(
 
   function updateValues(changes: Partial<EventFormValues>) {
     for (const name of Object.keys(changes) as (keyof EventFormValues)[]) {
-      setValue(name, {...values, ...changes}[name], {shouldDirty: true});
+      setValue(name, {...values, ...changes}[name], {
+        shouldDirty: true,
+        shouldTouch: true,
+      });
     }
     if (formState.isSubmitted) {
       trigger();
@@ -83,6 +86,10 @@ export function useEventForm(
     /** The name of the selected drug, entry or rhythm, also while a field is invalid. */
     label: getSelectedLabel(initial, values),
     isDirty: formState.isDirty,
+    /** False while the amount is only a prefill. Picking the prefilled value counts. */
+    isAmountChosen: Boolean(
+      formState.dirtyFields.amount || formState.touchedFields.amount,
+    ),
     /** Shows the errors, or passes the content to its callback until that has saved it. */
     handleSubmit: createSubmitHandler,
     control,

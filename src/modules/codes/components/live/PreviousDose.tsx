@@ -11,10 +11,10 @@ import {messages} from '@locales/messages';
 import {TINT_CLASS_NAMES} from '@styles/tones';
 import {createDrugContent} from '../../helpers/createContent';
 import {describeEvent} from '../../helpers/describeEvent';
-import {isUnconfirmedOrder, isVoided} from '../../helpers/eventPredicates';
+import {isUnconfirmedOrder} from '../../helpers/eventPredicates';
 import {findLast} from '../../helpers/findLast';
 import {isSameDrug} from '../../helpers/findMergeTarget';
-import {findNearbyDose} from '../../helpers/findNearbyDose';
+import {findNearbyDose, isBolusOf} from '../../helpers/findNearbyDose';
 import {isAwaitingTap} from '../../helpers/sheetDefaults';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
 import {ElapsedTime} from './ElapsedTime';
@@ -26,13 +26,7 @@ type Props = {store: CodeLogStore; drugId: string; tappedAtMs: number};
 /** The latest bolus of the drug or of another of its salts. It updates if a dose is spoken meanwhile. */
 export function PreviousDose({store, drugId, tappedAtMs}: Props) {
   const dose = useSubjectSelector(store.log$, ({events}) =>
-    findLast(
-      events,
-      event =>
-        event.ordinal !== null &&
-        !isVoided(event) &&
-        isSameDrug(event, drugId, true),
-    ),
+    findLast(events, event => isBolusOf(event, drugId)),
   );
   // Frozen, so that the sheet's own entry raises no warning while the sheet closes.
   const [nearbyDose] = useState(() =>

@@ -54,10 +54,10 @@ export function ShockSheet({
 
   useHandsFreeShock(openedAtMs, isSynchronized, shock => {
     onDeliver?.();
-    // An energy that the user picked replaces an assumed one, but not a spoken one.
-    const isEnergyAssumed =
-      getAmountMentions(getActiveMentions(shock)).length === 0;
-    if (form.isDirty && form.content && isEnergyAssumed) {
+    // An energy that the user picked is charted, unless another was spoken. A mere prefill is not.
+    const isEnergySpoken =
+      getAmountMentions(getActiveMentions(shock)).length > 0;
+    if (form.isAmountChosen && form.content && !isEnergySpoken) {
       store.recordEvent({
         content: form.content,
         source: 'tap',

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {distinctUntilChanged, map} from 'rxjs';
+import {DoubleTapGuard} from '@components/DoubleTapGuard';
 import {useSubjectSelector} from '@hooks/useSubjectValue';
 import type {CodeLogStore} from '../../observables/createCodeLogStore';
-import {DoubleTapGuard} from '../DoubleTapGuard';
 import {CompressionCard} from './CompressionCard';
 import {EpinephrineCard} from './EpinephrineCard';
 import {RoscCard} from './RoscCard';

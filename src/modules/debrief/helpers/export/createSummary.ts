@@ -16,7 +16,7 @@ import {getSummaryDetails} from './getSummaryDetails';
 
 const text = messages.debrief.summary;
 
-export type SummaryOptions = {
+type SummaryOptions = {
   nowMs: number;
   /** Includes the voice notes that nobody has edited or kept. */
   includesVoiceNotes: boolean;
