@@ -10,7 +10,15 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: [
-    ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
+    [
+      'babel-preset-expo',
+      {
+        jsxImportSource: 'nativewind',
+        // Expo's default for Hermes. React Native's CLI does not name the engine,
+        // so the preset would otherwise compile classes and async functions away.
+        native: {unstable_transformProfile: 'hermes-stable'},
+      },
+    ],
     'nativewind/babel',
   ],
   plugins: [['module-resolver', {alias}]],
