@@ -2,7 +2,7 @@ import type {EventContent} from '@modules/codes/eventContent';
 import {parseTranscript} from '@modules/voice/helpers/parseTranscript';
 
 /** An event in the format of the evaluation fixtures. */
-export type ScoredEvent = {type: string} & Record<string, string | number>;
+type ScoredEvent = {type: string} & Record<string, string | number>;
 
 function getScoredFields(content: EventContent): object | null {
   switch (content.type) {

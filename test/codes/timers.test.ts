@@ -6,7 +6,7 @@ import {
   createRoscContent,
 } from '@modules/codes/helpers/createContent';
 import {
-  getCodeDurationMs,
+  getElapsedMs,
   getCompressionTimer,
   getEpinephrineTimer,
 } from '@modules/codes/helpers/timers';
@@ -160,7 +160,7 @@ describe('after the clock moves back', () => {
   test('no timer is negative', () => {
     expect(readCompressionTimer(-3600).remainingMs).toBe(120000);
     expect(readEpinephrineTimer(-3600).elapsedMs).toBe(0);
-    expect(getCodeDurationMs(code.getLog().code, getTimeMs(-3600))).toBe(0);
+    expect(getElapsedMs(getTimeMs(0), getTimeMs(-3600))).toBe(0);
   });
 
   test('a new event sorts last, drives the timers and is flagged', () => {

@@ -1,7 +1,7 @@
 import interventionData from '@assets/catalog/interventions.json';
 import type {Intervention} from '../types';
 
-export type InterventionCategory = keyof typeof interventionData;
+type InterventionCategory = keyof typeof interventionData;
 
 export const INTERVENTIONS: Readonly<
   Record<InterventionCategory, readonly Intervention[]>

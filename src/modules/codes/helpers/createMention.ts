@@ -18,7 +18,7 @@ import {getEventContent} from './eventUpdates';
 /** The clocks of the watch and the phone can differ by this much without a flag. */
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
-export type MentionContext = {
+type MentionContext = {
   code: Code;
   /** The state at the mention's time. */
   state: CodeState;

@@ -1,29 +1,16 @@
-import {SECOND_MS} from '@helpers/timeUnits';
 import {findDrug} from '@modules/catalog/helpers/drugs';
 import type {EventContent} from '../eventContent';
 import type {CodeState, LogEvent, Mention} from '../types';
 import {getEventsSince} from './eventHistory';
-import {
-  getActiveMentions,
-  isCompletion,
-  isStateContent,
-  isVoided,
-} from './eventPredicates';
+import {getActiveMentions, isStateContent, isVoided} from './eventPredicates';
 import {isUncompletedOrder} from './getReviewReasons';
+import {
+  getDistanceMs,
+  getMergeWindowMs,
+  isWithinWindow,
+  ORDER_WINDOW_MS,
+} from './mergeWindows';
 import {COMPRESSION_CYCLE_MS} from './timers';
-
-export const MERGE_WINDOW_MS = 90 * SECOND_MS;
-export const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
-/** How long an order waits for its completion. */
-export const ORDER_WINDOW_MS = 150 * SECOND_MS;
-
-export function getMergeWindowMs({type}: EventContent): number {
-  return type === 'shock' ? SHOCK_MERGE_WINDOW_MS : MERGE_WINDOW_MS;
-}
-
-function getDistanceMs(event: LogEvent | Mention, mention: Mention): number {
-  return Math.abs(mention.occurredAt.epochMs - event.occurredAt.epochMs);
-}
 
 /** True if `event` is `drugId`, or a salt that a bare word such as "calcium" also names. */
 export function isSameDrug(
@@ -94,61 +81,6 @@ function isSameSubject(event: LogEvent, mention: Mention): boolean {
   }
 }
 
-/** A shock after the next rhythm check is the next cycle's shock. */
-function hasLaterRhythmCheck(shock: LogEvent, state: CodeState): boolean {
-  return [state.rhythmEvent, state.compressionsEvent].some(
-    check =>
-      check &&
-      (check.type === 'rhythm' || check.isPulseCheck) &&
-      check.occurredAt.epochMs >
-        shock.occurredAt.epochMs + SHOCK_MERGE_WINDOW_MS,
-  );
-}
-
-/** True if `mention`, although outside the merge window, is about the uncompleted `order`. */
-function continuesOrder(order: LogEvent, mention: Mention): boolean {
-  const mentions = getActiveMentions(order);
-  const isBegun = mentions.some(({isInProgress}) => isInProgress);
-  // Shocks are 2 min apart, and one that has begun takes seconds.
-  const isFurtherShock =
-    order.type === 'shock' &&
-    getDistanceMs(order, mention) > MERGE_WINDOW_MS &&
-    (isBegun || !isCompletion(mention));
-  if (isFurtherShock) {
-    return false;
-  }
-  if (isCompletion(mention)) {
-    return true;
-  }
-  if (isBegun || mention.isRepeat) {
-    return false;
-  }
-  // A leader who is still waiting gives the order again.
-  return (
-    mention.isInProgress === true ||
-    (order.type === 'drug' &&
-      mentions.some(
-        earlier =>
-          earlier.kind === 'order' &&
-          getDistanceMs(earlier, mention) <= MERGE_WINDOW_MS,
-      ))
-  );
-}
-
-function isWithinWindow(event: LogEvent, mention: Mention, state: CodeState) {
-  const distanceMs = getDistanceMs(event, mention);
-  if (distanceMs <= getMergeWindowMs(event)) {
-    return true;
-  }
-  return (
-    distanceMs <= ORDER_WINDOW_MS &&
-    event.occurredAt.epochMs <= mention.occurredAt.epochMs &&
-    isUncompletedOrder(event, getActiveMentions(event)) &&
-    continuesOrder(event, mention) &&
-    !(event.type === 'shock' && hasLaterRhythmCheck(event, state))
-  );
-}
-
 function findRepeatedState(state: CodeState, content: EventContent) {
   const {rhythmEvent, compressionsEvent} = state;
   if (content.type === 'rhythm' && content.rhythm === rhythmEvent?.rhythm) {
@@ -181,7 +113,7 @@ function findStateTarget(
   const isRepeat =
     event.type === 'compressions' && event.action === 'start'
       ? distanceMs < COMPRESSION_CYCLE_MS
-      : distanceMs <= MERGE_WINDOW_MS;
+      : distanceMs <= getMergeWindowMs(event);
   return isRepeat ? event : null;
 }
 

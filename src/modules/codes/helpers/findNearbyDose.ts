@@ -2,7 +2,8 @@ import type {EventContent} from '../eventContent';
 import type {LogEvent} from '../types';
 import {isVoided} from './eventPredicates';
 import {findLast} from './findLast';
-import {isSameDrug, MERGE_WINDOW_MS} from './findMergeTarget';
+import {isSameDrug} from './findMergeTarget';
+import {MERGE_WINDOW_MS} from './mergeWindows';
 
 /** True for a non-voided bolus of `drugId` or of another of its salts. */
 export function isBolusOf(event: LogEvent, drugId: string): boolean {

@@ -5,7 +5,7 @@ import {getActiveMentions, isLateEntry, isVoided} from './eventPredicates';
 
 const {marks, reviewReasons} = messages.codes;
 
-export type EventMark = {
+type EventMark = {
   kind: keyof typeof marks | ReviewReason;
   text: string;
   /** True for a reason to review the event. */

@@ -3,7 +3,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@helpers/timeUnits';
 import type {Result, TimeBounds} from '../types';
 import {clampToBounds, formatBoundsError} from './timeBounds';
 
-export type PickedTime = {hour: number; minute: number; second: number};
+type PickedTime = {hour: number; minute: number; second: number};
 
 /** The instants within a day of `referenceMs` at which a clock at `utcOffsetMin` reads `picked`. */
 function getCandidates(

@@ -14,7 +14,7 @@ import {
   MERGE_WINDOW_MS,
   ORDER_WINDOW_MS,
   SHOCK_MERGE_WINDOW_MS,
-} from './findMergeTarget';
+} from './mergeWindows';
 
 function getMergeWindowMs(event: LogEvent): number {
   if (event.type === 'shock') {

@@ -1,6 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '@helpers/timeUnits';
 import {EPINEPHRINE_ID} from '@modules/catalog/helpers/drugs';
-import type {Code, CodeState, CompressionState, ProcedureTimer} from '../types';
+import type {CodeState, CompressionState, ProcedureTimer} from '../types';
 import {getDoseCount} from './codeState';
 
 export const COMPRESSION_CYCLE_MS = 2 * MINUTE_MS;
@@ -24,7 +24,7 @@ export type CompressionTimer =
       isLongPause: boolean;
     };
 
-export type EpinephrineTimer = {
+type EpinephrineTimer = {
   doseCount: number;
   lastDoseAtMs: number;
   dueAtMs: number;
@@ -36,10 +36,6 @@ export type EpinephrineTimer = {
 /** Never negative, also after the device clock moves back. */
 export function getElapsedMs(sinceMs: number, nowMs: number): number {
   return Math.max(0, nowMs - sinceMs);
-}
-
-export function getCodeDurationMs(code: Code, nowMs: number): number {
-  return getElapsedMs(code.startedAt.epochMs, code.endedAt?.epochMs ?? nowMs);
 }
 
 export function getProcedureElapsedMs(

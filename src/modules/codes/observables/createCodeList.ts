@@ -4,7 +4,7 @@ import type {CodeIndex} from './createCodeIndex';
 
 const PAGE_SIZE = 20;
 
-export type CodeList = {
+type CodeList = {
   /** The loaded codes, newest first. The active code is among them once its page is loaded. */
   codes: readonly Code[];
   hasMore: boolean;

@@ -10,7 +10,7 @@ import {eventFieldsSchema, type LogEvent} from '../types';
 import type {LogContext, LogWriter} from './createLogWriter';
 import type {Recorder} from './createRecorder';
 
-export type NoteMatch = {content: EventContent; cues?: MentionCues};
+type NoteMatch = {content: EventContent; cues?: MentionCues};
 
 /** A person who types "epi" is charting it, so only an explicit order stays unconfirmed. */
 function getTypedCues({cues}: NoteMatch): MentionCues {

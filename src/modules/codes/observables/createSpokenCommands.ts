@@ -4,11 +4,8 @@ import {getEventsSince} from '../helpers/eventHistory';
 import {isCancellableOrder, isVoided} from '../helpers/eventPredicates';
 import {addMention} from '../helpers/eventUpdates';
 import {findLast} from '../helpers/findLast';
-import {
-  findMergeTarget,
-  isSameDrug,
-  ORDER_WINDOW_MS,
-} from '../helpers/findMergeTarget';
+import {findMergeTarget, isSameDrug} from '../helpers/findMergeTarget';
+import {ORDER_WINDOW_MS} from '../helpers/mergeWindows';
 import {
   findDoseTarget,
   getSpokenMentions,

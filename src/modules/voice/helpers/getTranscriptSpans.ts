@@ -3,7 +3,7 @@ import {parseTranscript} from './parseTranscript';
 /** About two lines of the strip on a 360 pt screen. */
 const MAX_VISIBLE_LENGTH = 56;
 
-export type TranscriptSpan = {text: string; isTerm: boolean};
+type TranscriptSpan = {text: string; isTerm: boolean};
 
 function findVisibleStart(text: string): number {
   if (text.length <= MAX_VISIBLE_LENGTH) {

@@ -5,7 +5,7 @@ import {
   isVoided,
 } from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
-import {getMergeWindowMs} from '@modules/codes/helpers/findMergeTarget';
+import {getMergeWindowMs} from '@modules/codes/helpers/mergeWindows';
 import {getHighestOrdinal} from '@modules/codes/helpers/startsNewEvent';
 import type {LogEvent} from '@modules/codes/types';
 import type {RecordCommand} from '../types';

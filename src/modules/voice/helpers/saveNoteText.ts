@@ -4,7 +4,7 @@ import type {LogEvent, Result} from '@modules/codes/types';
 import type {RecordCommand} from '../types';
 import {parseTranscript} from './parseTranscript';
 
-export type NoteInput = {
+type NoteInput = {
   text: string;
   /** Omitted for a new note. */
   noteId?: string;

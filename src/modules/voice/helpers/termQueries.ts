@@ -15,7 +15,7 @@ const FINDING_TYPES: ReadonlySet<ConceptType> = new Set([
   'observation',
 ]);
 
-export type TermPredicate = (term: Term) => unknown;
+type TermPredicate = (term: Term) => unknown;
 
 /** Returns the index of the nearest term in direction `step` that `isSkipped` rejects, or -1. */
 export function findNeighborIndex(

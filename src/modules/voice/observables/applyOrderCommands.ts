@@ -7,7 +7,7 @@ import {
   isVoided,
 } from '@modules/codes/helpers/eventPredicates';
 import {findLast} from '@modules/codes/helpers/findLast';
-import {ORDER_WINDOW_MS} from '@modules/codes/helpers/findMergeTarget';
+import {ORDER_WINDOW_MS} from '@modules/codes/helpers/mergeWindows';
 import type {LogEvent} from '@modules/codes/types';
 import {
   canTakeDose,

@@ -5,7 +5,7 @@ import {parseTranscript} from '../helpers/parseTranscript';
 import type {ParsedTranscript} from '../types';
 import {applyVoiceCommand} from './applyVoiceCommand';
 
-export type HandledTranscript = ParsedTranscript & {
+type HandledTranscript = ParsedTranscript & {
   /** True if a clinical event was logged, changed or removed. A note is none. */
   hasClinicalEffect: boolean;
 };

@@ -16,9 +16,9 @@ const PERMANENT_ERROR_CODES: readonly SpeechErrorCode[] = [
 ];
 
 /** An error code means that voice was requested and is not working. */
-export type VoiceStatus = 'off' | 'starting' | 'listening' | SpeechErrorCode;
+type VoiceStatus = 'off' | 'starting' | 'listening' | SpeechErrorCode;
 export type Transcript = {text: string; isLogged: boolean};
-export type FinalResult = {text: string; endedAtMs: number};
+type FinalResult = {text: string; endedAtMs: number};
 
 export type VoiceSession = ReturnType<typeof createVoiceSession>;
 

@@ -35,7 +35,7 @@ const MAX_DIFFERENCES = {
 };
 
 /** A lower `cost` is a closer match. */
-export type SimilarDrug = {name: string; cost: number};
+type SimilarDrug = {name: string; cost: number};
 
 function createCandidates(drugId: string | undefined, patterns: string[]) {
   return patterns

@@ -20,7 +20,7 @@ export type Concept = {
   standsAlone?: boolean;
   /** Gives way to a more specific name of the same type: "line", "bolus". */
   isGeneric?: boolean;
-  /** A drug that is infused unless a bolus dose is spoken. */
+  /** A drug that is infused unless a dose is given or pushed. */
   isInfusion?: boolean;
   /** A drug that is an infusion when it is "running" or "started". */
   isInfusible?: boolean;

@@ -107,7 +107,7 @@ export function isAlreadyGiven(clause: ClassifiedClause): boolean {
   );
 }
 
-export function getCues(clause: ClassifiedClause): MentionCues {
+function getCues(clause: ClassifiedClause): MentionCues {
   const ordinal = clause.terms.find(term => term.ordinal)?.ordinal;
   const kind = getMentionKind(clause);
   const isInProgress =

@@ -101,11 +101,10 @@ function isInfusion(statement: Statement, dose: Quantity | undefined): boolean {
     ({tags}) => !tags.weak && (tags.infuse || !tags.order),
   );
   if (concept.isInfusion) {
-    return (
-      (!hasTag(statement, 'bolus') &&
-        (!dose || findVerbs(statement, ['administer']).length === 0)) ||
-      isSustained
-    );
+    const isBolus =
+      hasTag(statement, 'bolus') ||
+      (dose !== undefined && hasVerbOf(statement, ['administer']));
+    return isSustained || !isBolus;
   }
   const isBolusDose = dose && isPlausibleDose(concept.id, dose);
   return (
@@ -154,7 +153,8 @@ export const matchDrug: Matcher = statement => {
   // "There's amio in the line" says where a drug is.
   const isExistential =
     statement.terms.some(({tags}) => tags.subject && tags.possess) &&
-    !isDefinite(statement);
+    !isDefinite(statement) &&
+    !hasTag(statement, 'progress');
   if (isExistential || hasVerbOf(statement, ['stop'])) {
     return [];
   }

@@ -1,7 +1,7 @@
 import type {Term} from '../lexicon/types';
 
 /** A value, and the index of the first term after it. */
-export type NumberMatch = {value: number; nextIndex: number};
+type NumberMatch = {value: number; nextIndex: number};
 
 function getNumberWord(term: Term | undefined): number | undefined {
   return term?.tags.numeral ? undefined : term?.number;

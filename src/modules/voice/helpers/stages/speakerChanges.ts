@@ -3,7 +3,6 @@ import type {Clause, Term} from '../lexicon/types';
 import {
   findNeighborIndex,
   findNext,
-  hasDoseUnit,
   isAmount,
   isModifier,
   isVerb,
@@ -17,19 +16,26 @@ function getLastTerms({terms}: Clause): Term[] {
   return terms.slice(-2 * MAX_DISTANCE);
 }
 
-/** A noun, an object or an adverb of time, after which a sentence can end. */
-function canEndSentence({tags, concept, quantity}: Term): boolean {
+/** True for a noun, an object or an adverb of time, after which a sentence can end. */
+function canEndSentence(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  if (!term || term.tags.embedding || term.tags.question) {
+    return false;
+  }
+  const {tags, concept, quantity} = term;
+  // Any other unknown word may be a verb that embeds the report: "did you hear epi is in".
+  const before = terms[index - 1]?.tags;
+  const isNoun =
+    tags.unknown && (before?.determiner || (before?.preposition && !before.to));
   const isTimeAdverb = tags.history && !tags.opener && !tags.narrator;
   return Boolean(
-    !tags.embedding &&
-      !tags.question &&
-      (tags.unknown ||
-        tags.object ||
-        tags.readiness ||
-        tags.in ||
-        isTimeAdverb ||
-        quantity?.unit === 'duration' ||
-        (concept && !concept.mood)),
+    isNoun ||
+      isTimeAdverb ||
+      tags.object ||
+      tags.readiness ||
+      tags.in ||
+      quantity?.unit === 'duration' ||
+      (concept && !concept.mood),
   );
 }
 
@@ -76,12 +82,7 @@ function isReport(terms: readonly Term[], index: number): boolean {
       Boolean(predicate?.quantity || (predicate && isDone(predicate)))
     );
   }
-  // Without a copula, the report could be an object: "I don't recall epi given".
-  const hasEvidence =
-    !terms[index - 1]?.tags.unknown ||
-    terms[headIndex]?.concept?.type === 'shock' ||
-    terms.slice(index, verbIndex).some(term => hasDoseUnit(term.quantity));
-  return verb !== undefined && isDone(verb) && !verb.tags.in && hasEvidence;
+  return verb !== undefined && isDone(verb) && !verb.tags.in;
 }
 
 /**
@@ -97,17 +98,18 @@ function opensReport(
   // In "fentanyl 50 mcg Versed given", the dose belongs to the first drug.
   const isEarlierDose =
     previous?.concept && terms[index]?.quantity && !terms[index + 1]?.tags.of;
-  return (
-    previous !== undefined &&
+  const isCandidate =
     !isEarlierDose &&
     current.terms.length >= MIN_SENTENCE_LENGTH &&
-    canEndSentence(previous) &&
-    isReport(terms, index) &&
-    findWordBlocker({...current, terms: getLastTerms(current)}) !== undefined
-  );
+    canEndSentence(terms, index - 1) &&
+    isReport(terms, index);
+  // A condition goes on to its consequent: "before we arrived epi given".
+  const blocker =
+    isCandidate && findWordBlocker({...current, terms: getLastTerms(current)});
+  return Boolean(blocker) && blocker !== 'condition';
 }
 
-/** True if a remark with its own subject starts at `index`, after a report: "IV is in my phone is dead". */
+/** True if a remark with its own subject starts at `index`, after a report: "epi given pharmacy is coming". */
 function opensRemark(
   terms: readonly Term[],
   index: number,
