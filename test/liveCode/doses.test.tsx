@@ -177,3 +177,11 @@ test.each([
   await tapControl(fluid, 'radio');
   expect(getControl(buttonLabel)).toBeOnTheScreen();
 });
+
+test('a sheet shows the time that it charts', async () => {
+  await startCode();
+  await advanceSeconds(30);
+  await tapControl('Epi');
+  await advanceSeconds(200);
+  expect(screen.getByText('Charted at 10:00:30')).toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ import {useSubjectSelector} from '@hooks/useSubjectValue';
 import {messages} from '@locales/messages';
 import {ElapsedTime} from '@modules/codes/components/live/ElapsedTime';
 import {StartTimeSheet} from '@modules/codes/components/live/StartTimeSheet';
-import {useIsCompact} from '@modules/codes/components/live/useIsCompact';
+import {useIsCompact} from '@modules/codes/components/live/screenSizes';
 import {useOpenGuardedSheet} from '@modules/codes/components/live/useOpenGuardedSheet';
 import type {CodeLogStore} from '@modules/codes/observables/createCodeLogStore';
 import {WatchLinkIndicator} from '@modules/watch/components/WatchLinkIndicator';

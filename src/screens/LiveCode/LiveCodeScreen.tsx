@@ -13,7 +13,7 @@ import {TimerCards} from '@modules/codes/components/live/TimerCards';
 import {
   CODE_SCREEN_FONT_SCALE,
   useIsCompact,
-} from '@modules/codes/components/live/useIsCompact';
+} from '@modules/codes/components/live/screenSizes';
 import {useOpenGuardedSheet} from '@modules/codes/components/live/useOpenGuardedSheet';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import {useCodeStore} from '@modules/codes/hooks/useCodeStore';

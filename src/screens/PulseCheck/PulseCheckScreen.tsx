@@ -14,7 +14,7 @@ import {TimerCards} from '@modules/codes/components/live/TimerCards';
 import {
   CODE_SCREEN_FONT_SCALE,
   useIsCompact,
-} from '@modules/codes/components/live/useIsCompact';
+} from '@modules/codes/components/live/screenSizes';
 import {useCodeLogStore} from '@modules/codes/hooks/useCodeLogStore';
 import {useCodeStore} from '@modules/codes/hooks/useCodeStore';
 import {TranscriptStrip} from '@modules/voice/components/TranscriptStrip';

@@ -1,3 +1,7 @@
+import {formatMessage} from '@helpers/formatMessage';
+import {formatClockTimeWithSeconds} from '@helpers/formatTimestamp';
+import {createTimestamp} from '@helpers/timestamp';
+import {messages} from '@locales/messages';
 import {getDrug} from '@modules/catalog/helpers/drugs';
 import {useSettings} from '@modules/settings/hooks/useSettings';
 import type {EventContent} from '../../eventContent';
@@ -35,6 +39,9 @@ export function DoseSheet({drugId, ...tap}: TapSheetProps & {drugId: string}) {
   return (
     <EventFormSheet
       title={getDrug(form.values.catalogId).label}
+      subtitle={formatMessage(messages.liveCode.dose.time, {
+        time: formatClockTimeWithSeconds(createTimestamp(tappedAtMs)),
+      })}
       form={form}
       onSubmit={recordDose}>
       <PreviousDose store={store} drugId={drugId} tappedAtMs={tappedAtMs} />

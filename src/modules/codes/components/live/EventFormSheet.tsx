@@ -12,6 +12,7 @@ const text = messages.liveCode.sheets;
 
 type Props = {
   title: string;
+  subtitle?: string;
   form: EventForm;
   onSubmit: (content: EventContent) => void;
   /** Defaults to a label that states what will be charted. */
@@ -22,6 +23,7 @@ type Props = {
 
 export function EventFormSheet({
   title,
+  subtitle,
   form,
   onSubmit,
   submitLabel,
@@ -33,6 +35,7 @@ export function EventFormSheet({
   return (
     <SheetLayout
       title={title}
+      subtitle={subtitle}
       hasUnsavedChanges={form.isDirty}
       footer={
         <ActionButton

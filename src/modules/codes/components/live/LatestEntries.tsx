@@ -17,7 +17,7 @@ import type {LogEvent} from '../../types';
 import {ClippedRows} from './ClippedRows';
 import {LatestEntryRow} from './LatestEntryRow';
 import {UndoneEntryRow} from './UndoneEntryRow';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact} from './screenSizes';
 
 const text = messages.liveCode.latest;
 

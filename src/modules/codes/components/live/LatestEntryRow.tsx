@@ -14,7 +14,7 @@ import {useIsEventUnsaved} from '../../hooks/useIsEventUnsaved';
 import type {EventSource, LogEvent} from '../../types';
 import {EventIcon} from '../EventIcon';
 import {RowButton} from './RowButton';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact, useIsTall} from './screenSizes';
 
 const text = messages.liveCode.latest;
 
@@ -39,6 +39,7 @@ export const LatestEntryRow = memo(function LatestEntryRowView({
   onUndo,
 }: Props) {
   const isCompact = useIsCompact();
+  const isTall = useIsTall();
   const isUnsaved = useIsEventUnsaved(event);
   const sourceIcon =
     onUndo && isCompact ? undefined : SOURCE_ICONS[event.source];
@@ -59,7 +60,7 @@ export const LatestEntryRow = memo(function LatestEntryRowView({
       pointerEvents="box-none"
       className={`w-full flex-row items-center pl-3 ${
         onUndo ? 'pr-1' : 'pr-3'
-      } ${isCompact ? 'min-h-6' : 'min-h-8'}`}>
+      } ${isCompact ? 'min-h-6' : 'min-h-8'} ${isTall ? 'py-1' : ''}`}>
       <View
         accessible
         aria-label={[offset, description, marks, getSourceLabel(event.source)]

@@ -5,7 +5,7 @@ import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import type {Tone} from '@styles/tones';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact} from './screenSizes';
 
 const LONG_PRESS_ACTIONS = [
   {name: 'longpress', label: messages.liveCode.buttons.logDefaultDose},

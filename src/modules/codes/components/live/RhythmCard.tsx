@@ -9,7 +9,7 @@ import {
 } from '@modules/catalog/helpers/rhythms';
 import type {Rhythm} from '@modules/catalog/types';
 import {RhythmStrip} from '../RhythmStrip';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact} from './screenSizes';
 
 type Props = {
   rhythm: Rhythm;

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact} from './screenSizes';
 
 type Props = {label: string; onPress: () => void};
 

@@ -7,7 +7,7 @@ import {useBackgroundStyle} from '@hooks/useBackgroundStyle';
 import {useColors} from '@hooks/useColors';
 import {messages} from '@locales/messages';
 import {getTintColor, type Tone} from '@styles/tones';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompact} from './screenSizes';
 
 type TimerAction = {
   icon?: IconComponent;
