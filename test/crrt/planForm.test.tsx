@@ -231,6 +231,12 @@ test('a drip stops counting when its bag is empty', async () => {
   expectPull('100');
 });
 
+test('the pull names an empty drip that it leaves out', async () => {
+  await launchWithPlan({}, [createDrip({volumeMl: 10})]);
+  await advanceClock(20 * MINUTE_MS);
+  expect(screen.getByText(/not counted: Norepinephrine/)).toBeVisible();
+});
+
 test('ending the plan clears it and its notifications', async () => {
   const {alertScheduler} = await launchWithPlan();
   await tapControl('End plan');

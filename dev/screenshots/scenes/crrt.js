@@ -77,7 +77,10 @@ module.exports = async phone => {
   await scrollToText('Remove');
   await dismissBanners();
   await captureState('older-balance');
-  await phone.advanceClock(40 * MINUTE_MS);
+  await phone.advanceClock(30 * MINUTE_MS);
+  await dismissBanners();
+  await captureState('empty-drip');
+  await phone.advanceClock(10 * MINUTE_MS);
   await scrollToText('Window ends');
   await captureState('stale-alert');
   await dismissBanners();

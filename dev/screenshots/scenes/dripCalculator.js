@@ -10,6 +10,7 @@ module.exports = async phone => {
   await phone.typeText('Weight', '800');
   await phone.captureState('error');
   await phone.typeText('Weight', '80');
+  await phone.getControl('Add as bag').scrollIntoViewIfNeeded();
   await phone.captureState('dose-to-rate');
   await phone.tapControl('Dose unit, mcg/kg/min');
   await phone.captureState('units');

@@ -1,9 +1,11 @@
 const MINUTE_MS = 60_000;
 
-/** Drags the card in view `distance` points sideways, from its rate. */
-async function swipeCard({page}, distance) {
+/** Drags the card in view across the screen, to the left for a `direction` of -1. */
+async function swipeCard({page}, direction) {
   const {y} = await page.getByText('mL/h', {exact: true}).first().boundingBox();
-  const startX = distance < 0 ? 250 : 50;
+  const {width} = page.viewportSize();
+  const distance = direction * 0.7 * width;
+  const startX = (width - distance) / 2;
   await page.mouse.move(startX, y);
   await page.mouse.down();
   await page.mouse.move(startX + distance, y, {steps: 8});
@@ -14,10 +16,10 @@ module.exports = async phone => {
   await phone.loadSampleData();
   await phone.openTab('Critical Care');
   await phone.captureState('bags');
-  await swipeCard(phone, -220);
+  await swipeCard(phone, -1);
   await phone.waitForText('Bag 2 of 3');
   await phone.captureState('swiped');
-  await swipeCard(phone, 220);
+  await swipeCard(phone, 1);
   await phone.waitForText('Bag 1 of 3');
 
   await phone.tapControl('Titrate, Norepinephrine');

@@ -5,7 +5,7 @@ const DANGER_LIMIT_MIN = 30;
 const WARNING_LIMIT_MIN = 120;
 
 /** `finished` is empty, or full for an effluent bag. */
-type BagStatus =
+export type BagStatus =
   | {state: 'finished' | 'paused'}
   | {state: 'running'; remainingMin: number};
 

@@ -2,6 +2,8 @@ import {formatDueTime} from '@helpers/formatDueTime';
 import {formatMessage} from '@helpers/formatMessage';
 import {formatNumber} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
+import type {Bag} from '@modules/bags/types';
+import {findSwitchedOnDrips} from './dripIntake';
 import type {ActivePlan} from '../types';
 import type {PullCalculation} from './calculatePull';
 import {formatRate} from '@modules/bags/helpers/formatInfusion';
@@ -61,6 +63,20 @@ export function findPullWarning(
     };
   }
   return null;
+}
+
+/** The pull drops by itself when a bag empties, which is wrong if the next one was hung. */
+export function findEmptyDripWarning(
+  plan: ActivePlan,
+  bags: readonly Bag[],
+  nowMs: number,
+): PullMessage | null {
+  const names = findSwitchedOnDrips(plan, bags, 'finished', nowMs).map(
+    bag => bag.name,
+  );
+  return names.length === 0
+    ? null
+    : {title: formatMessage(text.emptyDrips, {names: names.join(', ')})};
 }
 
 /** Why there is no pull. */

@@ -4,10 +4,12 @@ import {formatNumber} from '@helpers/formatNumber';
 import {formatClockTime} from '@helpers/formatTimestamp';
 import {MINUTE_MS} from '@helpers/timeUnits';
 import {messages} from '@locales/messages';
+import type {Bag} from '@modules/bags/types';
 import type {Bed} from '@modules/beds/types';
 import type {CrrtWindow} from '../types';
 import {
   explainMissingPull,
+  findEmptyDripWarning,
   findPullWarning,
   summarizePull,
   type PullMessage,
@@ -19,6 +21,7 @@ const {result: text} = messages.crrt;
 
 type Context = {
   bed: Bed;
+  drips: readonly Bag[];
   dripRateMlH: number;
   limitMlKgH: number;
   nowMs: number;
@@ -47,7 +50,7 @@ function describeBalanceAge(window: CrrtWindow, nowMs: number): string {
 
 export function getPullCardContent(
   preview: PlanPreview,
-  {bed, dripRateMlH, limitMlKgH, nowMs, isDirty}: Context,
+  {bed, drips, dripRateMlH, limitMlKgH, nowMs, isDirty}: Context,
 ): PullCardContent {
   if (!preview.isValid) {
     return {
@@ -77,6 +80,8 @@ export function getPullCardContent(
     status,
     pull: formatNumber(calculation.pullMlH, 0),
     detail: isStale ? text.stale : summarizePull(calculation, bed.weightKg),
-    warning: findPullWarning(calculation, bed.weightKg, limitMlKgH),
+    warning:
+      findPullWarning(calculation, bed.weightKg, limitMlKgH) ??
+      findEmptyDripWarning(plan, drips, nowMs),
   };
 }

@@ -24,6 +24,11 @@ type Props = {
   basis: DoseBasis;
 };
 
+/** Joins each number to its unit with a no-break space. */
+function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** The calculated rate or dose, its working, and a warning outside the usual range. */
 export function InfusionResult({drugName, entryMode, rateMlH, basis}: Props) {
   const preset = findPresetForBag(useDripPresets(), drugName);
@@ -55,7 +60,7 @@ export function InfusionResult({drugName, entryMode, rateMlH, basis}: Props) {
         </View>
       ) : null}
       <Typography variant="bodyMedium" color="muted">
-        {describeWorking(entryMode, rateMlH, basis)}
+        {preventUnitBreaks(describeWorking(entryMode, rateMlH, basis))}
       </Typography>
     </View>
   );
