@@ -6,7 +6,13 @@ import {
   createRhythmContent,
   createShockContent,
 } from '@modules/codes/helpers/createContent';
-import {advanceClock, speakPhrase, tapControl} from '../support/appDriver';
+import {
+  advanceClock,
+  launchApp,
+  speakPhrase,
+  tapControl,
+} from '../support/appDriver';
+import {createTestServices} from '../support/createTestServices';
 import {getRowTexts, openCodeLog} from './openCodeLog';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
@@ -91,4 +97,15 @@ test('Share summary leaves the log for the share preview', async () => {
   await openCodeLog();
   await tapControl('Share summary');
   expect(screen.queryByRole('button', {name: 'Add past event'})).toBeNull();
+});
+
+test('an offset agrees with the clock times when the code starts within a second', async () => {
+  await launchApp(createTestServices({localTime: '2027-01-07T10:00:00.800'}));
+  await tapControl('Start Code');
+  await advanceClock(13_400);
+  await speakPhrase('epi is in');
+
+  await tapControl('Full log');
+
+  expect(getRowTexts()[1]).toMatch('00:14 | 10:00:14');
 });

@@ -183,5 +183,5 @@ test('a sheet shows the time that it charts', async () => {
   await advanceSeconds(30);
   await tapControl('Epi');
   await advanceSeconds(200);
-  expect(screen.getByText('Charted at 10:00:30')).toBeOnTheScreen();
+  expect(screen.getByText('Logs at 10:00:30')).toBeOnTheScreen();
 });

@@ -66,6 +66,7 @@ module.exports = async phone => {
   await tapControl('Shock delivered');
   await phone.waitForText('Cycle 3');
 
+  await phone.getControl('ROSC').waitFor();
   await advanceClock(3_900_000);
   await captureState('overOneHour');
   await tapControl('Full log');

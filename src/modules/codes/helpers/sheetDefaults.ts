@@ -10,23 +10,16 @@ import {
   isVoided,
 } from './eventPredicates';
 import {findLast} from './findLast';
-import {
-  MERGE_WINDOW_MS,
-  ORDER_WINDOW_MS,
-  SHOCK_MERGE_WINDOW_MS,
-} from './mergeWindows';
-
-function getMergeWindowMs(event: LogEvent): number {
-  if (event.type === 'shock') {
-    return SHOCK_MERGE_WINDOW_MS;
-  }
-  return isUnconfirmedOrder(event) ? ORDER_WINDOW_MS : MERGE_WINDOW_MS;
-}
+import {getMergeWindowMs, ORDER_WINDOW_MS} from './mergeWindows';
 
 /** True if a sheet's entry at `tappedAtMs` merges into `event`, a recent hands-free dose or shock. */
 export function isAwaitingTap(event: LogEvent, tappedAtMs: number): boolean {
+  const windowMs =
+    event.type === 'drug' && isUnconfirmedOrder(event)
+      ? ORDER_WINDOW_MS
+      : getMergeWindowMs(event);
   return (
-    tappedAtMs - event.occurredAt.epochMs <= getMergeWindowMs(event) &&
+    tappedAtMs - event.occurredAt.epochMs <= windowMs &&
     getActiveMentions(event).every(
       ({source}) => source !== 'tap' && source !== 'backchart',
     )

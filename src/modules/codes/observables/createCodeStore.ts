@@ -1,3 +1,4 @@
+import {startOfSecond} from 'date-fns/startOfSecond';
 import {
   BehaviorSubject,
   combineLatest,
@@ -133,7 +134,8 @@ export function createCodeStore(dependencies: CodeStoreDependencies) {
         id: createId(),
         sequence: codeIndex.getEntryCount(),
         status: 'active',
-        startedAt: createTimestamp(clock.getNowMs()),
+        // A whole second, so that each displayed offset equals the difference of the displayed clock times.
+        startedAt: createTimestamp(startOfSecond(clock.getNowMs()).getTime()),
         endedAt: null,
         outcome: null,
         details: EMPTY_DETAILS,

@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {VirtualizedList} from 'react-native';
 import {EmptyState} from '@components/EmptyState';
 import {messages} from '@locales/messages';
@@ -11,6 +11,7 @@ import {
 import {EventRow} from './EventRow';
 import {getListItems, type ListItem} from './getListItems';
 import {NoteRunToggle} from './NoteRunToggle';
+import {useInitialScrollToEnd} from './useInitialScrollToEnd';
 
 /** Fills the tallest phone. */
 const INITIAL_ROW_COUNT = 14;
@@ -37,12 +38,7 @@ export function EventList({log, onPressEvent}: Props) {
   const initialRhythm = findInitialRhythm(getLiveEvents(log));
   const startedAtMs = code.startedAt.epochMs;
 
-  // An active code opens at its latest entry. Rows are measured in batches, so that can take several scrolls.
-  const listRef = useRef<VirtualizedList<ListItem>>(null);
-  const isSeekingEndRef = useRef(code.status === 'active');
-  const stopSeekingEnd = () => {
-    isSeekingEndRef.current = false;
-  };
+  const scrollProps = useInitialScrollToEnd(items, code.status === 'active');
 
   const renderItem = useCallback(
     ({item}: {item: ListItem}) =>
@@ -65,20 +61,13 @@ export function EventList({log, onPressEvent}: Props) {
   return (
     // FlatList wraps `renderItem` anew on each render, which renders every cell again.
     <VirtualizedList
-      ref={listRef}
+      {...scrollProps}
       data={items}
       getItem={(data, index) => data[index]}
       getItemCount={data => data.length}
       renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      onContentSizeChange={(_width, height) => {
-        if (isSeekingEndRef.current) {
-          listRef.current?.scrollToOffset({offset: height, animated: false});
-        }
-      }}
-      onEndReached={stopSeekingEnd}
-      onScrollBeginDrag={stopSeekingEnd}
       contentContainerClassName="grow py-1"
       ListEmptyComponent={
         <EmptyState icon={ClipboardList} {...messages.codeLog.empty} />

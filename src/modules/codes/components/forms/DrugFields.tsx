@@ -110,6 +110,7 @@ export function DrugFields({
         <ChoiceGroup
           label={text.salt}
           isLabelHidden
+          columnCount={2}
           choices={salts.map(({id, label}) => ({value: id, label}))}
           value={drug.id}
           onChange={drugId => changeDrug(drugId, values.isInfusion)}

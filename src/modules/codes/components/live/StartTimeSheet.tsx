@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {startOfSecond} from 'date-fns/startOfSecond';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
@@ -74,7 +75,8 @@ export function StartTimeSheet({store}: {store: CodeLogStore}) {
       }>
       <View className="flex-row flex-wrap gap-2">
         {SHORTCUT_MINUTES.map(minutes => {
-          const startedAtMs = openedAtMs - minutes * MINUTE_MS;
+          const startedAtMs =
+            startOfSecond(openedAtMs).getTime() - minutes * MINUTE_MS;
           return (
             <ActionButton
               key={minutes}
