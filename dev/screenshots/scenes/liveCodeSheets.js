@@ -31,6 +31,7 @@ module.exports = async phone => {
   await captureSheet('electricalTherapy', 'More', 'Electrical therapy');
   await tapControl('More');
   await tapControl('Hs and Ts');
+  await captureState('causesUnanswered');
   await phone.page.getByRole('radio', {name: 'Treated'}).first().click();
   await captureSheet('causes');
   await captureSheet('end', 'End Code');

@@ -43,6 +43,7 @@ export function EntryChoices({
     <ChoiceGroup
       label={text.categories[category]}
       isLabelHidden
+      columnCount={category === 'vitalSign' ? 2 : undefined}
       choices={INTERVENTIONS[category].map(({id, label}) => ({
         value: id,
         label,
