@@ -33,7 +33,7 @@ module.exports = async phone => {
   await tapWatch('pulseCheck');
   await tapWatch('shock');
   await phone.advanceClock(30_000);
-  await phone.captureState('live-unreachable', {maxTextScale: 1.3});
+  await phone.captureState('live-unreachable');
   await setConnected(true);
-  await phone.captureState('live-reconnected', {maxTextScale: 1.3});
+  await phone.captureState('live-reconnected');
 };
