@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -30,6 +30,10 @@ function SheetSurface({controller}: Props) {
   const {content, contentKey, phase} = useSubjectValue(controller.state$);
   const {closeSheet, dismissSheet} = controller.controls;
   const insets = useSafeAreaInsets();
+  const surfaceStyle = useMemo(
+    () => ({paddingBottom: insets.bottom}),
+    [insets.bottom],
+  );
 
   const errorFallback = (
     <View className="gap-3 p-4">
@@ -49,7 +53,7 @@ function SheetSurface({controller}: Props) {
       // A closing sheet ignores touches, so a double tap submits once.
       pointerEvents={phase === 'closed' ? 'none' : 'auto'}
       className="shrink rounded-t-sheet bg-sheet pt-4"
-      style={{paddingBottom: insets.bottom}}>
+      style={surfaceStyle}>
       <View
         style={phase === 'confirmingDiscard' ? styles.hidden : styles.content}>
         <ErrorBoundary key={contentKey} fallback={errorFallback}>

@@ -1,6 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Droplet from 'lucide-react-native/icons/droplet';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Heart from 'lucide-react-native/icons/heart';
@@ -9,11 +8,10 @@ import IvBag from 'lucide-react-native/icons/iv-bag';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Syringe from 'lucide-react-native/icons/syringe';
 import Zap from 'lucide-react-native/icons/zap';
 import {Glyph, type IconComponent} from '@components/Glyph';
 import {GlyphCircle} from '@components/GlyphCircle';
-import {Lungs} from '@components/icons/Lungs';
+import {Lungs, NotePage, Syringe} from '@components/icons/eventIcons';
 import {
   isNonShockableRhythm,
   isShockableRhythm,
@@ -38,7 +36,7 @@ export const EVENT_APPEARANCES: Record<EventType, EventAppearance> = {
   fluid: {icon: IvBag, tone: 'info'},
   compressions: {icon: Heart, tone: 'info', isFilled: true},
   rosc: {icon: HeartPulse, tone: 'success'},
-  note: {icon: FilePen, tone: 'warning'},
+  note: {icon: NotePage, tone: 'warning'},
   procedure: {icon: Stethoscope, tone: 'info'},
   observation: {icon: Gauge, tone: 'info'},
   voiceGap: {icon: MicOff, tone: 'muted'},

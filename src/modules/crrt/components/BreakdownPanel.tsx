@@ -1,5 +1,5 @@
-import {memo} from 'react';
-import {View} from 'react-native';
+import {memo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Typography} from '@components/Typography';
 import {messages} from '@locales/messages';
 import {getBreakdownRows, type BreakdownRow} from '../helpers/getBreakdownRows';
@@ -10,23 +10,26 @@ import {PlanPanel} from './PlanPanel';
 
 const {breakdown: text} = messages.crrt;
 
-/** How the pull was reached. Absent whenever the pull is. */
+/** How the pull was reached. Hidden whenever the pull is absent. */
 export function BreakdownPanel({editor}: {editor: PlanEditor}) {
   const preview = usePlanPreview(editor);
-  if (!preview.isValid || preview.result.status !== 'ready') {
-    return null;
-  }
-  const rows = getBreakdownRows(
-    preview.plan.window,
-    preview.result.calculation,
-  );
+  const rows =
+    preview.isValid && preview.result.status === 'ready'
+      ? getBreakdownRows(preview.plan.window, preview.result.calculation)
+      : null;
+  // Retyping a number empties its field. The rows hide rather than unmount, since mounting them would delay the next result.
+  const lastRowsRef = useRef<BreakdownRow[]>([]);
+  lastRowsRef.current = rows ?? lastRowsRef.current;
+
   return (
-    <PlanPanel title={text.title}>
-      {rows.map(row => (
-        <Row key={row.label} {...row} />
-      ))}
-      {editor.bed.weightKg === null && <Caption>{text.noWeight}</Caption>}
-    </PlanPanel>
+    <View style={rows === null && styles.hidden}>
+      <PlanPanel title={text.title}>
+        {lastRowsRef.current.map(row => (
+          <Row key={row.label} {...row} />
+        ))}
+        {editor.bed.weightKg === null && <Caption>{text.noWeight}</Caption>}
+      </PlanPanel>
+    </View>
   );
 }
 
@@ -56,3 +59,5 @@ const Row = memo(function RowView({
     </View>
   );
 });
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -14,7 +14,7 @@ const BAR_HEIGHTS = [12, 20, 28, 16, 22];
 const SILENT_SCALE = 0.5;
 
 /** Bars that follow the input level without re-rendering. */
-export function Waveform() {
+export const Waveform = memo(function WaveformView() {
   const {volumeLevels$} = useVoiceSession();
   const level = useSharedValue(0);
 
@@ -32,7 +32,7 @@ export function Waveform() {
       ))}
     </View>
   );
-}
+});
 
 function Bar({height, level}: {height: number; level: SharedValue<number>}) {
   const backgroundColor = useColors().brand;

@@ -7,7 +7,7 @@ import {Glyph} from '@components/Glyph';
 import {Panel} from '@components/Panel';
 import {Touchable} from '@components/Touchable';
 import {Typography} from '@components/Typography';
-import {useSubjectValue} from '@hooks/useSubjectValue';
+import {useFocusedSubjectValue} from '@hooks/useFocusedSubjectValue';
 import {messages} from '@locales/messages';
 import {isVoided} from '../../helpers/eventPredicates';
 import {findLast} from '../../helpers/findLast';
@@ -65,7 +65,7 @@ type EntryListProps = {store: CodeLogStore; corrections$: Subject<void>};
 
 /** The rows with Undo and Restore always show. Older rows give way first, then newer ones, then the header. */
 function EntryList({store, corrections$}: EntryListProps) {
-  const {code, events, state} = useSubjectValue(store.log$);
+  const {code, events, state} = useFocusedSubjectValue(store.log$);
   const [undone, setUndone] = useState<{event: LogEvent; logLength: number}>();
   const clearUndone = useCallback(() => setUndone(undefined), []);
   const undoEntry = useCallback(
@@ -101,6 +101,8 @@ function EntryList({store, corrections$}: EntryListProps) {
   return (
     <>
       <ClippedRows className="shrink">
+        {/* An empty first child lets the header give way too. */}
+        <View className="w-full" />
         <CardHeader />
         {renderRows(0, undoIndex)}
       </ClippedRows>
@@ -114,9 +116,9 @@ function EntryList({store, corrections$}: EntryListProps) {
           }}
         />
       )}
-      {renderRows(undoIndex, undoIndex + 1)}
-      <ClippedRows className="flex-1">
-        {renderRows(undoIndex + 1)}
+      {/* One parent, so that a new entry mounts only its own row. */}
+      <ClippedRows className="min-h-14 flex-1">
+        {renderRows(undoIndex)}
         {rows.length <= 1 && (
           <Typography
             variant="bodyMedium"

@@ -1,8 +1,8 @@
-import Mic from 'lucide-react-native/icons/mic';
 import Watch from 'lucide-react-native/icons/watch';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Glyph, type IconComponent} from '@components/Glyph';
+import {Microphone} from '@components/icons/eventIcons';
 import {Typography} from '@components/Typography';
 import {formatOffset} from '@helpers/formatDuration';
 import {formatCount} from '@helpers/formatMessage';
@@ -20,7 +20,7 @@ const text = messages.liveCode.latest;
 
 /** Only hands-free sources get an icon: they are the entries to glance over. */
 const SOURCE_ICONS: Partial<Record<EventSource, IconComponent>> = {
-  voice: Mic,
+  voice: Microphone,
   watch: Watch,
 };
 
