@@ -1,5 +1,5 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {Glyph} from '@components/Glyph';
+import {TrashCan} from '@components/icons/pathIcons';
 import {Touchable} from '@components/Touchable';
 import {formatMessage} from '@helpers/formatMessage';
 import {formatClockTime} from '@helpers/formatTimestamp';
@@ -16,7 +16,7 @@ export function DeleteCodeButton({code, onDelete}: Props) {
       })}
       className="h-12 w-12 items-center justify-center"
       onPress={() => onDelete(code)}>
-      <Glyph icon={Trash2} color="muted" size={18} />
+      <Glyph icon={TrashCan} color="muted" size={18} />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import {ListRow} from '@components/ListRow';
 import {useSheet} from '@components/sheet/useSheet';
 import {ToggleRow} from '@components/ToggleRow';
 import {ChoiceGroup} from '@components/ChoiceGroup';
-import {Syringe} from '@components/icons/eventIcons';
+import {Syringe} from '@components/icons/pathIcons';
 import {formatMessage} from '@helpers/formatMessage';
 import {messages} from '@locales/messages';
 import {LanguageSheet} from '@modules/settings/components/LanguageSheet';

@@ -11,7 +11,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Zap from 'lucide-react-native/icons/zap';
 import {Glyph, type IconComponent} from '@components/Glyph';
 import {GlyphCircle} from '@components/GlyphCircle';
-import {Lungs, NotePage, Syringe} from '@components/icons/eventIcons';
+import {Lungs, NotePage, Syringe} from '@components/icons/pathIcons';
 import {
   isNonShockableRhythm,
   isShockableRhythm,

@@ -12,8 +12,13 @@ export type LogRow = {
   earlierNotes: LogEvent[];
 };
 
-function isCollapsible(event: LogEvent): boolean {
-  return isUnreviewedVoiceNote(event) && !isVoided(event);
+/** Voice notes share a row, and so do those discarded in review. */
+function isSameRun(first: LogEvent, second: LogEvent): boolean {
+  return (
+    isUnreviewedVoiceNote(first) &&
+    isUnreviewedVoiceNote(second) &&
+    isVoided(first) === isVoided(second)
+  );
 }
 
 /** Builds rows from the end of `events`, newest first. */
@@ -29,7 +34,7 @@ function collectRows(
       continue;
     }
     const row = rows.at(-1);
-    if (row && isCollapsible(row.event) && isCollapsible(event)) {
+    if (row && isSameRun(row.event, event)) {
       row.id = event.id;
       row.earlierNotes.push(event);
     } else if (rows.length < maxRowCount) {

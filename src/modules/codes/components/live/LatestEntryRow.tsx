@@ -2,7 +2,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Glyph, type IconComponent} from '@components/Glyph';
-import {Microphone} from '@components/icons/eventIcons';
+import {Microphone} from '@components/icons/pathIcons';
 import {Typography} from '@components/Typography';
 import {formatOffset} from '@helpers/formatDuration';
 import {formatCount} from '@helpers/formatMessage';

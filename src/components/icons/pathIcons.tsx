@@ -3,7 +3,7 @@ import type {IconProps} from '../Glyph';
 
 /**
  * An icon in lucide's style, as one path. Each SVG element is costly to mount,
- * and these mount with a new row of the log: lucide's own syringe has six.
+ * and these mount with each row of a list: lucide's own syringe has six.
  */
 function createPathIcon(pathData: string) {
   return function PathIcon({size, color, fill}: IconProps) {
@@ -38,4 +38,8 @@ export const NotePage = createPathIcon(
 
 export const Syringe = createPathIcon(
   'M15 5 5 15v3l1 1h3L19 9M13.5 3.5l7 7M17 7l3-3M18 2l4 4M5.5 18.5 2 22M9 11l2 2M12 8l2 2',
+);
+
+export const TrashCan = createPathIcon(
+  'M3 6h18M8 6V5a2 2 0 0 1 2-2h4a2 2 0 0 1 2 2v1M5 6l1 13a2 2 0 0 0 2 2h8a2 2 0 0 0 2-2l1-13M10 11v5M14 11v5',
 );
