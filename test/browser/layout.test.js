@@ -78,3 +78,14 @@ test('a desktop window shows the app at phone size, driven by the panel', async 
     (await page.locator('iframe[title="Resuscribe"]').boundingBox()).width,
   ).toBe(390);
 });
+
+test('a tap on the words "Full log" opens the log', async () => {
+  const phone = await startCode('390x844');
+  await phone.getControl('Full log').click({trial: true});
+  const {x, y} = await phone.page.getByText('Full log').boundingBox();
+
+  await phone.page.mouse.click(x + 4, y + 4);
+  await phone.waitForText('Add past event');
+
+  expect(await phone.getControl('Share summary').isVisible()).toBe(true);
+});

@@ -47,6 +47,7 @@ const CardHeader = memo(function CardHeaderView() {
   return (
     <View
       aria-hidden
+      pointerEvents="none"
       className={`w-full flex-row items-center pl-3 pr-2 ${
         isCompact ? 'pt-1.5' : 'pt-2.5'
       }`}>
@@ -120,12 +121,11 @@ function EntryList({store, corrections$}: EntryListProps) {
       <ClippedRows className="min-h-14 flex-1">
         {renderRows(undoIndex)}
         {rows.length <= 1 && (
-          <Typography
-            variant="bodyMedium"
-            color="muted"
-            className="w-full px-3 py-1">
-            {text.hint}
-          </Typography>
+          <View pointerEvents="none" className="w-full px-3 py-1">
+            <Typography variant="bodyMedium" color="muted">
+              {text.hint}
+            </Typography>
+          </View>
         )}
       </ClippedRows>
     </>
