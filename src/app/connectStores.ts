@@ -35,13 +35,13 @@ export function connectStores(
     connectNotifications(services, convertAlertTimes(alerts$, steadyClock)),
   );
   subscription.add(connectCodeFeedback(services, codeStore));
-  subscription.add(stores.metronome.connect());
+  subscription.add(stores.metronome.connectMetronome());
   subscription.add(connectVoiceGaps(dependencies));
   subscription.add(connectVoice(dependencies));
   subscription.add(connectWatch(dependencies));
   // Last, so that whatever the end of a code flushes is still on that code's time.
   subscription.add(
-    steadyClock.connect(codeStore.activeCode$, services.appLifecycle),
+    steadyClock.connectClock(codeStore.activeCode$, services.appLifecycle),
   );
   return subscription;
 }

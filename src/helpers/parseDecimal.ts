@@ -1,5 +1,5 @@
-export type DecimalError = 'empty' | 'ambiguous' | 'negative' | 'invalid';
-export type DecimalResult = {value: number} | {error: DecimalError};
+type DecimalError = 'empty' | 'ambiguous' | 'negative' | 'invalid';
+type DecimalResult = {value: number} | {error: DecimalError};
 
 const MAX_LENGTH = 24;
 /** `25,000` and `25.000` are 25 in some locales and 25000 in others. */

@@ -111,6 +111,14 @@ test('the list jumps to a bag, and the next visit starts at the most urgent', as
   expect(getTitratableNames()).toEqual(['Titrate, Saline']);
 });
 
+test('a double tap on Pause pauses once', async () => {
+  await openCriticalCare({bags: [{}]});
+  fireEvent.press(getControl('Pause, Saline'));
+  await tapControl('Resume, Saline');
+
+  expect(getControl('Resume, Saline')).toBeOnTheScreen();
+});
+
 test('Resume returns to the rate before the pause', async () => {
   await openCriticalCare({bags: [{}]});
   await tapControl('Pause, Saline');

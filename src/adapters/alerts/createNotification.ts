@@ -9,7 +9,7 @@ const notificationDataSchema = z.object({
   deliveryKey: z.string(),
   target: alertTargetSchema,
 });
-export type NotificationData = z.infer<typeof notificationDataSchema>;
+type NotificationData = z.infer<typeof notificationDataSchema>;
 
 export function createNotification(
   {id, title, body, fireAtMs, target}: Alert,

@@ -3,7 +3,7 @@ import {distance} from 'fastest-levenshtein';
 /** How many words a revision may add to the earlier text, as in "amio" to "am I oh". */
 const MAX_INSERTED_WORD_COUNT = 4;
 
-export type Alignment = {
+type Alignment = {
   /** How many leading words of the hypothesis correspond to the earlier words. */
   wordCount: number;
   /** The edit distance between the two, relative to the length of the earlier text. */

@@ -67,7 +67,7 @@ export function createSteadyClock(deviceClock: Clock, repository: Repository) {
       return Math.min(getNowMs(), deviceTimeMs + offsetMs);
     },
 
-    connect(
+    connectClock(
       activeCode$: Observable<Code | null>,
       {isForeground$}: AppLifecycle,
     ): Subscription {

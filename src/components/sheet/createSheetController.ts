@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {BehaviorSubject, distinctUntilKeyChanged, filter, skip} from 'rxjs';
 import type {SheetControls} from './useSheet';
 
-export type SheetState = {
+type SheetState = {
   content: ReactElement | null;
   /** Changes with each `openSheet`, so that new content never inherits state. */
   contentKey: number;

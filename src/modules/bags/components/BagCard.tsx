@@ -1,5 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {useState} from 'react';
 import {View} from 'react-native';
+import {Subject} from 'rxjs';
+import {DoubleTapGuard} from '@components/DoubleTapGuard';
 import {Glyph} from '@components/Glyph';
 import {useSheet} from '@components/sheet/useSheet';
 import {Touchable} from '@components/Touchable';
@@ -35,6 +38,8 @@ export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
   const {changeRate} = useBagChange(bag);
   const isLargeText = useIsLargeText(MAX_EQUAL_BUTTON_SCALE);
   const isPaused = bag.rateMlH === 0;
+  // Pause and Resume take each other's position.
+  const [toggles$] = useState(() => new Subject<void>());
 
   /** Ignores a press that ends a swipe, or that lands on a neighbouring card. */
   function guardPress(onPress: () => void) {
@@ -49,6 +54,7 @@ export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
     if (bag.resumeRateMlH === 0) {
       onChangeRate(bag);
     } else {
+      toggles$.next();
       changeRate(isPaused ? bag.resumeRateMlH : 0);
     }
   }
@@ -99,7 +105,7 @@ export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
           openSheet(<CorrectVolumeSheet bag={bag} bed={bed} />),
         )}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <DoubleTapGuard triggers$={toggles$} className="flex-row flex-wrap gap-2">
         {buttons.map(({label, onPress}, index) => (
           <Touchable
             key={index}
@@ -111,7 +117,7 @@ export function BagCard({bag, bed, isPressable, onEdit, onChangeRate}: Props) {
             <Typography variant="labelLarge">{label}</Typography>
           </Touchable>
         ))}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
 import {findLast, findLastIndex} from './findLast';
 
 /** Sorted events, and the state after each, so that a change refolds only what follows it. */
-export type EventHistory = {
+type EventHistory = {
   events: readonly LogEvent[];
   states: readonly CodeState[];
 };

@@ -5,7 +5,7 @@ import {getActiveMentions, isCompletion} from './eventPredicates';
 import {isUncompletedOrder} from './getReviewReasons';
 
 export const MERGE_WINDOW_MS = 90 * SECOND_MS;
-export const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
+const SHOCK_MERGE_WINDOW_MS = 30 * SECOND_MS;
 /** How long an order waits for its completion. */
 export const ORDER_WINDOW_MS = 150 * SECOND_MS;
 

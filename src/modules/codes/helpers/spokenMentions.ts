@@ -9,7 +9,7 @@ import {
 import {getActiveMentions, isClinical, isVoided} from './eventPredicates';
 import {getAmountMentions} from './resolveMentions';
 
-export type EventMention = {event: LogEvent; mention: Mention};
+type EventMention = {event: LogEvent; mention: Mention};
 
 /** A dose, volume or energy that was spoken without its subject. */
 export type SpokenDose = {

@@ -8,7 +8,7 @@ export const COMPRESSION_CYCLE_MS = 2 * MINUTE_MS;
 export const CHARGE_CUE_MS = 15 * SECOND_MS;
 export const LONG_PAUSE_MS = 10 * SECOND_MS;
 
-export type CompressionTimer =
+type CompressionTimer =
   | {status: 'notStarted'}
   | {
       status: 'running';

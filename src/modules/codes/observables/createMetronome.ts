@@ -16,7 +16,7 @@ export type Metronome = ReturnType<typeof createMetronome>;
 export function createMetronome({soundPlayer, codeStore}: Dependencies) {
   const isEnabled$ = new BehaviorSubject(false);
 
-  function connect(): Subscription {
+  function connectMetronome(): Subscription {
     const subscription = combineLatest(
       [isEnabled$, codeStore.activeLog$],
       (isEnabled, log) =>
@@ -36,5 +36,5 @@ export function createMetronome({soundPlayer, codeStore}: Dependencies) {
     return subscription;
   }
 
-  return {isEnabled$, connect};
+  return {isEnabled$, connectMetronome};
 }

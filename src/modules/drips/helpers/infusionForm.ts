@@ -53,7 +53,7 @@ export const infusionValuesSchema = entryValuesSchema.extend({
 });
 export type InfusionValues = z.infer<typeof infusionValuesSchema>;
 
-export type Infusion = {
+type Infusion = {
   rateMlH: number;
   volumeMl: number;
   concentration: Concentration | null;

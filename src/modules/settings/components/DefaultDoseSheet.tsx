@@ -1,10 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {View} from 'react-native';
 import {z} from 'zod';
 import {ActionButton} from '@components/ActionButton';
+import {FieldGrid} from '@components/form/FieldGrid';
 import {NumberField} from '@components/form/NumberField';
-import {SheetLayout} from '@components/sheet/SheetLayout';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {useSheet} from '@components/sheet/useSheet';
 import {createOptionalNumberSchema} from '@helpers/fieldSchemas';
 import {formatMessage} from '@helpers/formatMessage';
@@ -39,7 +39,7 @@ export function DefaultDoseSheet({drug}: {drug: Drug}) {
   const {updateSettings} = useSettingsStore();
   const {closeSheet} = useSheet();
   const doses = getDefaultDoses(settings, drug);
-  const {control, handleSubmit, formState} = useForm({
+  const form = useForm({
     resolver: zodResolver(createFormSchema(drug)),
     defaultValues: {
       firstDose: formatNumberInput(doses[0] ?? null),
@@ -51,53 +51,48 @@ export function DefaultDoseSheet({drug}: {drug: Drug}) {
     updateSettings({
       defaultDoses: {...settings.defaultDoses, [drug.id]: newDoses},
     });
+  }
+
+  function restoreDoses() {
+    saveDoses(drug.defaultDoses);
     closeSheet();
   }
 
-  const submitForm = handleSubmit(({firstDose, laterDose}) =>
-    saveDoses([firstDose, laterDose].filter(dose => dose !== null)),
-  );
   const isRestorable =
     drug.defaultDoses.length > 0 && doses.join() !== drug.defaultDoses.join();
 
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={drug.label}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <ActionButton
-          isLarge
-          label={messages.common.save}
-          onPress={submitForm}
-        />
+      onSubmit={({firstDose, laterDose}) =>
+        saveDoses([firstDose, laterDose].filter(dose => dose !== null))
       }>
-      <View className="flex-row gap-2">
+      <FieldGrid>
         <NumberField
-          className="flex-1"
-          control={control}
+          control={form.control}
           name="firstDose"
           label={text.firstDose}
           placeholder={text.firstPlaceholder}
           unit={drug.unit}
         />
         <NumberField
-          className="flex-1"
-          control={control}
+          control={form.control}
           name="laterDose"
           label={text.laterDoses}
           placeholder={text.laterPlaceholder}
           unit={drug.unit}
         />
-      </View>
+      </FieldGrid>
       {isRestorable && (
         <ActionButton
           variant="text"
           label={formatMessage(text.restore, {
             doses: describeDefaultDoses(drug.defaultDoses, drug.unit),
           })}
-          onPress={() => saveDoses(drug.defaultDoses)}
+          onPress={restoreDoses}
         />
       )}
-    </SheetLayout>
+    </FormSheet>
   );
 }

@@ -1,10 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {ActionButton} from '@components/ActionButton';
 import {NumberField} from '@components/form/NumberField';
-import {SheetLayout} from '@components/sheet/SheetLayout';
-import {useSheet} from '@components/sheet/useSheet';
+import {FormSheet} from '@components/sheet/FormSheet';
 import {createNumberSchema, type NumberRules} from '@helpers/fieldSchemas';
 import {formatNumberInput} from '@helpers/formatNumber';
 import {messages} from '@locales/messages';
@@ -30,35 +28,23 @@ export function NumberSettingSheet({
 }) {
   const {text, rules} = NUMBER_SETTINGS[name];
   const {updateSettings} = useSettingsStore();
-  const {closeSheet} = useSheet();
-  const {control, handleSubmit, formState} = useForm({
+  const form = useForm({
     resolver: zodResolver(z.object({value: createNumberSchema(rules)})),
     defaultValues: {value: formatNumberInput(useSettings()[name])},
   });
 
-  const submitForm = handleSubmit(({value}) => {
-    updateSettings({[name]: value});
-    closeSheet();
-  });
-
   return (
-    <SheetLayout
+    <FormSheet
+      form={form}
       title={text.title}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <ActionButton
-          isLarge
-          label={messages.common.save}
-          onPress={submitForm}
-        />
-      }>
+      onSubmit={({value}) => updateSettings({[name]: value})}>
       <NumberField
         autoFocus
-        control={control}
+        control={form.control}
         name="value"
         label={text.field}
         unit={rules.unit}
       />
-    </SheetLayout>
+    </FormSheet>
   );
 }

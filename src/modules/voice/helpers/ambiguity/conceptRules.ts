@@ -1,4 +1,4 @@
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNext,
@@ -27,7 +27,7 @@ const resolveUnknownCompound: AmbiguityRule = (term, index, terms) => {
       previous?.tags.determiner &&
       !previous.tags.article &&
       !previous.tags.repeat;
-  return isCompound ? retag(term, 'unknown') : undefined;
+  return isCompound ? retagTerm(term, 'unknown') : undefined;
 };
 
 /** In "chest rise with bagging" and "bagging is easy", the verb is a noun. */
@@ -45,7 +45,7 @@ const resolveEquipment: AmbiguityRule = (term, index, terms) =>
   !term.concept.mood &&
   terms[index + 1]?.tags.equipment &&
   !terms[index + 2]?.tags.article
-    ? retag(term, 'unknown')
+    ? retagTerm(term, 'unknown')
     : undefined;
 
 /** "Amio bolus" is a way to give the drug, not a fluid. */
@@ -57,7 +57,7 @@ const resolveBolus: AmbiguityRule = (term, index, terms) => {
   const isOfDrug =
     isDrug(findPrevious(terms, index, isSkipped)) ||
     isDrug(findNext(terms, index, isSkipped));
-  return isOfDrug ? retag(term, 'descriptor', 'bolus') : undefined;
+  return isOfDrug ? retagTerm(term, 'descriptor', 'bolus') : undefined;
 };
 
 /** A fluid that a drug is given in or through is no bolus. */
@@ -65,7 +65,7 @@ const resolveCarrier: AmbiguityRule = (term, index, terms) =>
   term.concept?.type === 'fluid' &&
   findPrevious(terms, index, t => t.quantity || t.tags.of || isModifier(t))
     ?.tags.routeMarker
-    ? retag(term, 'descriptor')
+    ? retagTerm(term, 'descriptor')
     : undefined;
 
 function isRoute(terms: readonly Term[], index: number): boolean {
@@ -101,7 +101,7 @@ const resolveRoute: AmbiguityRule = (term, index, terms) => {
     return undefined;
   }
   return isRoute(terms, index)
-    ? {...retag(term, 'filler'), route: term.route}
+    ? {...retagTerm(term, 'filler'), route: term.route}
     : {...term, route: undefined};
 };
 

@@ -1,4 +1,4 @@
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -28,7 +28,7 @@ const resolveNext: AmbiguityRule = (term, index, terms) => {
     (!after || isSeparator(after) || after.tags.present);
   const isOrderedNow = terms[index - 1]?.tags.administer && verb?.tags.present;
   return isReported || isOrderedNow
-    ? retag(term, 'opener', 'repeat')
+    ? retagTerm(term, 'opener', 'repeat')
     : undefined;
 };
 
@@ -40,20 +40,20 @@ const resolveOnce: AmbiguityRule = (term, index, terms) => {
     term.tags.once &&
     (previous?.concept?.mood === 'completion' || previous?.tags.completion) &&
     (!next || isSeparator(next) || next.tags.filler);
-  return isCount ? retag(term, 'history') : undefined;
+  return isCount ? retagTerm(term, 'history') : undefined;
 };
 
 /** "Two minutes, then a rhythm check" postpones the check. */
 const resolveThen: AmbiguityRule = (term, index, terms) =>
   term.tags.then &&
   findPrevious(terms, index, t => t.tags.comma)?.quantity?.unit === 'duration'
-    ? retag(term, 'future', 'opener', 'embedding')
+    ? retagTerm(term, 'future', 'opener', 'embedding')
     : undefined;
 
 /** "IV or IO" leaves no doubt about the drug. */
 const resolveRouteChoice: AmbiguityRule = (term, index, terms) =>
   term.tags.alternative && terms[index - 1]?.route && terms[index + 1]?.route
-    ? retag(term, 'filler')
+    ? retagTerm(term, 'filler')
     : undefined;
 
 /** A final "right" or "correct" asks for confirmation. */
@@ -65,7 +65,7 @@ const resolveQuestionTag: AmbiguityRule = (term, index, terms) => {
     previous &&
     !isModifier(previous) &&
     !previous.tags.negation
-    ? retag(term, 'questionTag', 'doubt')
+    ? retagTerm(term, 'questionTag', 'doubt')
     : undefined;
 };
 

@@ -1,4 +1,4 @@
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import {findNext, findPrevious, isModifier} from '../termQueries';
 import type {AmbiguityRule} from './ambiguityRule';
 
@@ -31,7 +31,7 @@ const resolveShockNumber: AmbiguityRule = (term, index, terms) => {
     terms[index - 1]?.concept?.type === 'shock' &&
     !terms[index + 1]?.tags.of;
   return isOrdinal
-    ? {...retag(term, 'trailing'), ordinal: quantity.value}
+    ? {...retagTerm(term, 'trailing'), ordinal: quantity.value}
     : undefined;
 };
 
@@ -46,7 +46,7 @@ const resolveGauge: AmbiguityRule = (term, index, terms) => {
     !findPrevious(terms, index, isModifier)?.concept &&
     findNext(terms, index + 1, t => !t.site && isModifier(t))?.site;
   const concept = {type: 'access', id: 'iv', isGeneric: true} as const;
-  return isGauge ? {...retag(term), concept} : undefined;
+  return isGauge ? {...retagTerm(term), concept} : undefined;
 };
 
 /** "Shocked x3" counts. */

@@ -1,4 +1,4 @@
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -23,7 +23,7 @@ const resolveDiluent: AmbiguityRule = (term, index, terms) => {
     findPrevious(terms, index, t => isDrug(t) || t.tags.of)?.quantity &&
     terms[index + 1]?.quantity &&
     findNext(terms, index + 1, t => t.tags.of)?.concept?.type === 'fluid';
-  return isDiluent ? retag(term, 'routeMarker') : undefined;
+  return isDiluent ? retagTerm(term, 'routeMarker') : undefined;
 };
 
 /** "Epi is in" is a completion; "in two minutes" and "in the drawer" are not. */
@@ -34,7 +34,7 @@ const resolveIn: AmbiguityRule = (term, index, terms) => {
   if (
     findNext(terms, index, t => t.tags.filler)?.quantity?.unit === 'duration'
   ) {
-    return retag(term, 'future', 'delay');
+    return retagTerm(term, 'future', 'delay');
   }
   const noun = findNext(terms, index, t => isModifier(t) && !t.site && !t.side);
   const subject = findPrevious(
@@ -53,8 +53,8 @@ const resolveIn: AmbiguityRule = (term, index, terms) => {
       (noun?.concept?.type === 'airway' && subject.concept.type === 'fluid') ||
       noun?.unit);
   return isElsewhere
-    ? retag(term, 'readiness')
-    : retag(term, 'in', 'trailing', 'completion', 'administer', 'place');
+    ? retagTerm(term, 'readiness')
+    : retagTerm(term, 'in', 'trailing', 'completion', 'administer', 'place');
 };
 
 /** "Can you push epi, please" is an order in the form of a question. */
@@ -64,7 +64,7 @@ const resolvePoliteOrder: AmbiguityRule = (term, index, terms) => {
     terms[index + 1]?.tags.you &&
     findNext(terms, index + 1)?.tags.order &&
     terms.slice(index, index + MAX_DISTANCE + 2).some(t => t.tags.courtesy);
-  return isOrder ? retag(term, 'opener') : undefined;
+  return isOrder ? retagTerm(term, 'opener') : undefined;
 };
 
 /** "Amio 300 is the first dose" explains a dose. */
@@ -79,7 +79,7 @@ const resolveDefinition: AmbiguityRule = (term, index, terms) => {
     t => !t.tags.portion && (isModifier(t) || t.tags.unknown),
   );
   return (previous?.quantity || isDrug(previous)) && noun?.tags.portion
-    ? retag(term, 'doubt', 'copula')
+    ? retagTerm(term, 'doubt', 'copula')
     : undefined;
 };
 
@@ -106,7 +106,7 @@ const resolveInversion: AmbiguityRule = (term, index, terms) => {
     next.tags.subject ||
     (!term.tags.perform &&
       (next.tags.definite || (startsClause && isNounPhrase)));
-  return isInverted ? retag(term, 'question', 'auxiliary') : undefined;
+  return isInverted ? retagTerm(term, 'question', 'auxiliary') : undefined;
 };
 
 /** "Get the epi" fetches it; "get the epi in" and "get CPR going" are orders. */
@@ -132,7 +132,7 @@ const resolveFetch: AmbiguityRule = (term, index, terms) => {
       verb.tags.start ||
       verb.tags.infuse ||
       verb.tags.administer);
-  return isCaused ? retag(term, 'order', 'perform', 'fetch') : undefined;
+  return isCaused ? retagTerm(term, 'order', 'perform', 'fetch') : undefined;
 };
 
 /** "Drawing up epi" has its object after it; "amio drawing up" has it before. */
@@ -142,7 +142,7 @@ const resolveDrawingUp: AmbiguityRule = (term, index, terms) => {
   }
   const next = findNext(terms, index, isModifier);
   const hasObject = isDrugOrFluid(next) || next?.quantity;
-  return retag(term, hasObject ? 'request' : 'readiness');
+  return retagTerm(term, hasObject ? 'request' : 'readiness');
 };
 
 /** "Blood going everywhere": a particle before an unknown word is no verb. */
@@ -150,7 +150,7 @@ const resolveWeakVerb: AmbiguityRule = (term, index, terms) =>
   term.tags.weak &&
   isVerb(term) &&
   findNext(terms, index, t => t.tags.determiner || t.tags.filler)?.tags.unknown
-    ? retag(term, 'unknown')
+    ? retagTerm(term, 'unknown')
     : undefined;
 
 /** For words that can be a verb or a part of one. */

@@ -2,8 +2,11 @@ import type {ClassifiedClause} from '../lexicon/types';
 import {BACKWARD_SCOPES} from './backwardScopes';
 import {FORWARD_SCOPES} from './forwardScopes';
 
-/** A condition or a narrative outlasts the narrower blockers inside it. */
-function outlasts(source: ClassifiedClause, inner: ClassifiedClause): boolean {
+/** A condition or a narrative overrides the narrower blockers inside it. */
+function shouldOverrideBlocker(
+  source: ClassifiedClause,
+  inner: ClassifiedClause,
+): boolean {
   const isWide = source.blocker === 'condition' || source.blocker === 'history';
   return !inner.blocker || (isWide && inner.blocker !== 'condition');
 }
@@ -18,7 +21,7 @@ function spreadForward(
     if (
       source?.blocker &&
       (clause.link !== 'sentence' || isHeading) &&
-      outlasts(source, clause) &&
+      shouldOverrideBlocker(source, clause) &&
       FORWARD_SCOPES[source.blocker](source, clause)
     ) {
       return {...clause, blocker: source.blocker};

@@ -23,6 +23,6 @@ export function createTerm(
 }
 
 /** Returns a term over the same text whose only meaning is `tags`. */
-export function retag(term: Term, ...tags: Tag[]): Term {
+export function retagTerm(term: Term, ...tags: Tag[]): Term {
   return createTerm(term, {tags: createTags(...tags)});
 }

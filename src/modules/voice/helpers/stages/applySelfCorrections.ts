@@ -1,4 +1,4 @@
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import {addTags} from '../lexicon/tags';
 import type {Term} from '../lexicon/types';
 import {isPlausibleQuantity} from '../matching/plausibility';
@@ -108,7 +108,7 @@ function dropNegatedQuantity(output: Term[], following?: Term): boolean {
     return true;
   }
   if (isCorrectable(following)) {
-    output[negationIndex] = retag(negation, 'correction');
+    output[negationIndex] = retagTerm(negation, 'correction');
     return true;
   }
   return false;
@@ -135,7 +135,7 @@ function correctConcept(output: Term[], term: Term): boolean {
   if (!marker || isNegation || !hasTarget) {
     return false;
   }
-  output.splice(start, leadInStart - start, retag(marker, 'comma'));
+  output.splice(start, leadInStart - start, retagTerm(marker, 'comma'));
   output.push(markCorrected(term));
   return true;
 }

@@ -6,7 +6,7 @@ import {
   hasVerb,
   isCompleted,
 } from '../clauseQueries';
-import {retag} from '../lexicon/createTerm';
+import {retagTerm} from '../lexicon/createTerm';
 import type {Clause, Term} from '../lexicon/types';
 import {isFinding, isPlainFiller, isVerb} from '../termQueries';
 import {resolvePronoun} from './resolvePronoun';
@@ -131,7 +131,7 @@ export function attachFragments(clauses: readonly Clause[]): Clause[] {
       const reversal = clause.terms.find(term => term.tags.reversal);
       if (reversal && previous?.head) {
         result[result.length - 1] = appendTerms(previous, [
-          retag(reversal, 'retraction'),
+          retagTerm(reversal, 'retraction'),
         ]);
       }
       continue;

@@ -1,4 +1,4 @@
-import {createTerm, retag} from '../lexicon/createTerm';
+import {createTerm, retagTerm} from '../lexicon/createTerm';
 import type {Term} from '../lexicon/types';
 import {
   findNeighborIndex,
@@ -69,7 +69,7 @@ export function joinTimerPhrases(terms: readonly Term[], text: string): Term[] {
       {concept: {type: 'timer', id}},
     );
     const isBuiltIn = [...leading, ...trailing].some(isBuiltInTimerName);
-    result.push(isBuiltIn ? retag(timer, 'unknown') : timer);
+    result.push(isBuiltIn ? retagTerm(timer, 'unknown') : timer);
   });
   return result;
 }

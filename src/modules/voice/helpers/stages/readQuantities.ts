@@ -1,4 +1,4 @@
-import {createTerm, retag} from '../lexicon/createTerm';
+import {createTerm, retagTerm} from '../lexicon/createTerm';
 import {createTags, NO_TAGS} from '../lexicon/tags';
 import type {Quantity, Term} from '../lexicon/types';
 import {readAddedHalf, readNumber} from './readNumber';
@@ -95,9 +95,9 @@ function classifyNumber(term: Term, index: number, terms: Term[]): Term {
     return term;
   }
   if (terms[index - 1]?.tags.ordinalMarker && !quantity.unit) {
-    return {...retag(term, 'trailing'), ordinal: quantity.value};
+    return {...retagTerm(term, 'trailing'), ordinal: quantity.value};
   }
-  return isCounting(terms, index) ? retag(term, 'inertNumber') : term;
+  return isCounting(terms, index) ? retagTerm(term, 'inertNumber') : term;
 }
 
 /** Replaces each number and its unit with one quantity term. */
