@@ -80,7 +80,9 @@ async function openPhone(
   await page.goto(url, {timeout: 4 * ACTION_TIMEOUT_MS});
 
   if (!(await page.evaluate(() => 'devControls' in globalThis))) {
-    throw new Error(`the preview at ${url} did not start: ${errors.join('; ')}`);
+    throw new Error(
+      `the preview at ${url} did not start: ${errors.join('; ')}`,
+    );
   }
 
   const driver = createDriver(page);

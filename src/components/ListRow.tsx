@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {View, type PressableProps} from 'react-native';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {Tone} from '@styles/tones';
 import {Glyph, type IconComponent} from './Glyph';
 import {GlyphCircle} from './GlyphCircle';
@@ -25,11 +26,14 @@ export function ListRow({
   children,
   ...pressableProps
 }: Props) {
-  const className = 'min-h-14 flex-row items-center gap-3 py-2';
+  // Large text takes the icon's space, and moves trailing content to its own line.
+  const isLargeText = useIsLargeText();
+  const className =
+    'min-h-14 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2';
   const content = (
     <>
-      {icon && <GlyphCircle icon={icon} tone={tone} />}
-      <View className="flex-1">
+      {icon && !isLargeText && <GlyphCircle icon={icon} tone={tone} />}
+      <View className={isLargeText ? 'grow basis-3/4' : 'flex-1'}>
         <Typography variant="titleMedium">{title}</Typography>
         {detail !== undefined && (
           <Typography variant="bodyMedium" color="muted">

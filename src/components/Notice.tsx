@@ -10,6 +10,8 @@ type Props = {
   icon: IconComponent;
   title: string;
   detail?: string;
+  /** Truncates the title and the detail to this many lines each. */
+  maxLineCount?: number;
   /** Makes the whole notice a button, ending in `actionLabel` or a chevron. */
   onPress?: () => void;
   actionLabel?: string;
@@ -21,6 +23,7 @@ export function Notice({
   icon,
   title,
   detail,
+  maxLineCount,
   onPress,
   actionLabel,
 }: Props) {
@@ -29,11 +32,17 @@ export function Notice({
     <>
       <Glyph icon={icon} color={tone} />
       <View className="flex-1">
-        <Typography variant="labelLarge" color={tone}>
+        <Typography
+          variant="labelLarge"
+          color={tone}
+          numberOfLines={maxLineCount}>
           {title}
         </Typography>
         {detail !== undefined && (
-          <Typography variant="bodyMedium" color={tone}>
+          <Typography
+            variant="bodyMedium"
+            color={tone}
+            numberOfLines={maxLineCount}>
             {detail}
           </Typography>
         )}

@@ -59,6 +59,8 @@ export function Banners({
           icon={BellRing}
           title={alert.title}
           detail={alert.body}
+          // On a code screen, a long reminder would cover the timers.
+          maxLineCount={isOnCodeScreen ? 1 : undefined}
           onPress={() => {
             alertAnnouncer.dismissAlert(alert.id);
             onOpenTarget(alert.target);

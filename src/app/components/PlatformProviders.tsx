@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {ThemeProvider} from 'react-native-paper';
@@ -7,11 +7,11 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {useThemeName} from '@hooks/useColors';
+import {ThemeNameContext} from '@hooks/useColors';
 import {PAPER_THEMES} from '@styles/themes';
 
 export function PlatformProviders({children}: {children: ReactNode}) {
-  const themeName = useThemeName();
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -20,7 +20,7 @@ export function PlatformProviders({children}: {children: ReactNode}) {
             <StatusBar
               barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'}
             />
-            {children}
+            <ThemeNameContext value={themeName}>{children}</ThemeNameContext>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import {memo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Typography} from '@components/Typography';
+import {Typography, type TextVariant} from '@components/Typography';
 import {messages} from '@locales/messages';
 import {getBreakdownRows, type BreakdownRow} from '../helpers/getBreakdownRows';
 import type {PlanEditor} from '../hooks/usePlanEditor';
@@ -46,18 +46,33 @@ const Row = memo(function RowView({
       className={`flex-row gap-3 ${
         isTotal ? 'border-t border-border pt-3' : ''
       }`}>
-      <View className="flex-1">
-        <Typography variant={variant}>{label}</Typography>
-        {detail !== undefined && <Caption>{detail}</Caption>}
-      </View>
-      <Typography
-        variant={variant}
-        isTabular
-        className="max-w-[50%] text-right">
+      <RowLabel label={label} detail={detail} variant={variant} />
+      <Typography variant={variant} isTabular style={styles.value}>
         {value}
       </Typography>
     </View>
   );
 });
 
-const styles = StyleSheet.create({hidden: {display: 'none'}});
+type RowLabelProps = Pick<BreakdownRow, 'label' | 'detail'> & {
+  variant: TextVariant;
+};
+
+/** Memoized, because a keystroke changes most values and few labels. */
+const RowLabel = memo(function RowLabelView({
+  label,
+  detail,
+  variant,
+}: RowLabelProps) {
+  return (
+    <View className="flex-1">
+      <Typography variant={variant}>{label}</Typography>
+      {detail !== undefined && <Caption>{detail}</Caption>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+  value: {maxWidth: '50%', textAlign: 'right'},
+});
