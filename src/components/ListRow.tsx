@@ -29,7 +29,7 @@ export function ListRow({
   // Large text takes the icon's space, and moves trailing content to its own line.
   const isLargeText = useIsLargeText();
   const className =
-    'min-h-14 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2';
+    'min-h-14 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 py-2';
   const content = (
     <>
       {icon && !isLargeText && <GlyphCircle icon={icon} tone={tone} />}
