@@ -1,9 +1,8 @@
 // Renders mark.svg into the icons of the native projects. Run with node.
-const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {XMLParser} = require('fast-xml-parser');
-const {chromium} = require('playwright-core');
+const {launchChromium} = require('../browser/launchChromium');
 
 const BRAND_COLOR = '#5429E0';
 const MARK_SIZE = 100;
@@ -122,11 +121,7 @@ function copyWatchIcons() {
 
 async function generateIcons() {
   ANDROID_DRAWABLES.forEach(writeAndroidDrawable);
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], {
-      encoding: 'utf8',
-    }).trim(),
-  });
+  const browser = await launchChromium();
   const page = await browser.newPage();
   for (const image of IOS_IMAGES) {
     await writeIosImage(page, image);
