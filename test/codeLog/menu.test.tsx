@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createRoscContent} from '@modules/codes/helpers/createContent';
 import {getControl, tapControl, typeText} from '../support/appDriver';
 import {getRowTexts, openCodeLog} from './openCodeLog';
+import {undoLatestEntry} from '../factories/logCommands';
 
 async function openMenuItem(name) {
   await tapControl('Code options');
@@ -67,7 +68,7 @@ test('an end before the last event is rejected, and nothing is saved', async () 
 });
 
 test('a start after the end is rejected', async () => {
-  const app = await openCodeLog(code => code.store.undoLatestEntry());
+  const app = await openCodeLog(code => undoLatestEntry(code.store));
   const {code} = app.readStoredLog();
   await openMenuItem('Times and outcome');
   await typeText('Start', '10:20');

@@ -6,6 +6,7 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {getTimeMs} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {isMentionSaved, undoLatestEntry} from '../factories/logCommands';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
 const createAmiodarone = dose => createDrugContent('amiodarone', {dose});
@@ -32,7 +33,7 @@ describe('"Entered in error"', () => {
     code.longPressDrug(100, 'epinephrine');
     code.store.backChartEvent(createAmiodarone(300), getTimeMs(20));
     code.speakEvent(110, createNoteContent('looks pale'));
-    expect(code.store.undoLatestEntry().label).toBe('Amiodarone');
+    expect(undoLatestEntry(code.store).label).toBe('Amiodarone');
   });
 
   test('undoing a merged tap leaves the spoken dose', () => {
@@ -189,6 +190,6 @@ describe('notes', () => {
     const [event] = convertNote('epi', EPINEPHRINE);
     code.store.recordEvent({id: 'w1', content: EPINEPHRINE, source: 'watch'});
     code.store.undoEvent(event.id);
-    expect(code.store.isMentionSaved('w1')).toBe(true);
+    expect(isMentionSaved(code, 'w1')).toBe(true);
   });
 });

@@ -4,6 +4,7 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {getTimeMs, START_MS} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {undoLatestEntry} from '../factories/logCommands';
 
 describe('starting a code', () => {
   test('logs "Compressions started" and runs the first cycle', () => {
@@ -18,7 +19,7 @@ describe('starting a code', () => {
 
   test('the opening event can be undone', () => {
     const code = startTestCode();
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     expect(code.getState().compressions).toEqual({status: 'notStarted'});
   });
 

@@ -13,6 +13,7 @@ import {getEventMarks} from '@modules/codes/helpers/getEventMarks';
 import {getLatestRows, getLogRows} from '@modules/codes/helpers/logRows';
 import {getTimeMs} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {undoLatestEntry} from '../factories/logCommands';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
 
@@ -97,7 +98,7 @@ describe('rows', () => {
   });
 
   test('a voided event is in the log but not in the latest five', () => {
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     expect(getLogRows(code.getLog().events)).toHaveLength(1);
     expect(getLatestRows(code.getLog().events)).toEqual([]);
   });

@@ -7,6 +7,7 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {getTimeMs} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {undoLatestEntry} from '../factories/logCommands';
 
 const CARDIOVERSION = createShockContent(100, {isSynchronized: true});
 
@@ -95,7 +96,7 @@ describe('during a pulse check', () => {
 
   test('undo voids the shock with its restart, and restore brings both back', () => {
     code.tapEvent(126, createShockContent(200));
-    const undoneEvent = code.store.undoLatestEntry();
+    const undoneEvent = undoLatestEntry(code.store);
     expect(undoneEvent.type).toBe('shock');
     expect(code.getState().isPulseCheckPending).toBe(true);
     code.store.restoreEvent(undoneEvent.id);
@@ -186,7 +187,7 @@ describe('during ROSC', () => {
   });
 
   test('undoing ROSC resumes the cycle', () => {
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     expect(code.getState().compressions).toMatchObject({
       status: 'running',
       sinceMs: getTimeMs(0),

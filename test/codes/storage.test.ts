@@ -13,6 +13,7 @@ import {
 } from '@modules/codes/observables/codeKeys';
 import {createTestCodeStore} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {undoLatestEntry} from '../factories/logCommands';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
 
@@ -46,7 +47,7 @@ describe('the Codes list', () => {
   test("a row's counts follow a later correction, and read no event", () => {
     const app = createTestCodeStore();
     const [codeId] = addEndedCodes(app, 1);
-    app.codeStore.openCode(codeId).undoLatestEntry();
+    undoLatestEntry(app.codeStore.openCode(codeId));
     const {codeStore, storage} = app.relaunch();
     const getString = jest.spyOn(storage, 'getString');
     const counts = codeStore.readCodeCounts(codeStore.codeList$.value.codes[0]);

@@ -12,6 +12,7 @@ import {
 } from '@modules/codes/helpers/timers';
 import {getTimeMs} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {undoLatestEntry} from '../factories/logCommands';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
 
@@ -217,9 +218,9 @@ describe('procedure timers', () => {
   test('undoing the stop resumes the timer, and undoing the start removes it', () => {
     const timer = code.store.startProcedureTimer('Intubation');
     code.store.stopProcedureTimer(timer.id);
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     expect(getTimers()).toEqual([timer]);
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     expect(getTimers()).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ import {
 } from '@modules/codes/helpers/createContent';
 import {getTimeMs} from '../factories/createTestCodeStore';
 import {startTestCode} from '../factories/startTestCode';
+import {isMentionSaved} from '../factories/logCommands';
 
 const EPINEPHRINE = createDrugContent('epinephrine');
 
@@ -39,10 +40,10 @@ test('a resent id does not revive a voided event', () => {
 test('an id is saved only once its write succeeds', () => {
   code.storage.failWrites();
   recordWatchEvent('first', 0, EPINEPHRINE);
-  expect(code.store.isMentionSaved('first')).toBe(false);
+  expect(isMentionSaved(code, 'first')).toBe(false);
   code.storage.restoreWrites();
   code.advanceTo(1);
-  expect(code.store.isMentionSaved('first')).toBe(true);
+  expect(isMentionSaved(code, 'first')).toBe(true);
 });
 
 test('a shock assumes the energy in use at its own time, and is flagged', () => {

@@ -19,6 +19,7 @@ import {
   getDebrief,
   shockVf,
 } from './scriptedCodes';
+import {undoLatestEntry} from '../factories/logCommands';
 
 const getResult = (code, name) =>
   describeResult(getDebrief(code).measures[name]);
@@ -99,7 +100,7 @@ describe('values calculated independently', () => {
 
   test('an empty code', () => {
     const code = startTestCode();
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     endCodeAt(code, 60, 'transferred');
     expect(getResults(code)).toEqual([
       'None (Initial rhythm not logged)',
@@ -246,7 +247,7 @@ describe('compression periods', () => {
 
   test('a delay before the first compression lowers the fraction and is not a pause', () => {
     const code = startTestCode();
-    code.store.undoLatestEntry();
+    undoLatestEntry(code.store);
     code.tapEvent(45, createCompressionsContent('start'));
     findPea(code, 100, 105);
     code.advanceTo(200);

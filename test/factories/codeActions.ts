@@ -8,6 +8,7 @@ import {
   createRoscContent,
   createShockContent,
 } from '@modules/codes/helpers/createContent';
+import {undoLatestEntry} from './logCommands';
 
 const contentArbitrary = fc.constantFrom(
   createDrugContent('epinephrine'),
@@ -38,7 +39,7 @@ const ACTIONS = {
     }),
   backChart: ({store, pastMs}, {content}) =>
     store.backChartEvent(content, pastMs),
-  undo: ({store}) => store.undoLatestEntry(),
+  undo: ({store}) => undoLatestEntry(store),
   restore: ({store, event}) => store.restoreEvent(event.id),
   editTime: ({store, event, pastMs}) =>
     store.editEvent(event.id, {occurredAtMs: pastMs}),

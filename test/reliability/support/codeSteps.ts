@@ -8,6 +8,7 @@ import {
   createShockContent,
 } from '@modules/codes/helpers/createContent';
 import {saveNoteText} from '@modules/voice/helpers/saveNoteText';
+import {undoLatestEntry} from '../../factories/logCommands';
 
 /** Each transcript, with the label of a mention that it must leave in the log. */
 const UTTERANCES = [
@@ -76,7 +77,7 @@ const STEPS = {
     }),
   separateDose: (run, {event}) =>
     event && run.getStore().separateMention(event.id, event.mentions.at(-1).id),
-  undo: run => run.getStore().undoLatestEntry(),
+  undo: run => undoLatestEntry(run.getStore()),
   voidEvent: (run, {event}) => event && run.getStore().voidEvent(event.id),
   restore: (run, {event}) => event && run.getStore().restoreEvent(event.id),
   setInterval: (run, {index}) =>

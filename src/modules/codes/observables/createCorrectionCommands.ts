@@ -2,7 +2,7 @@ import {createTimestamp} from '@helpers/timestamp';
 import type {EventContent} from '../eventContent';
 import {getDefaultAmount} from '../helpers/createMention';
 import {findClockSegment, getStateAt} from '../helpers/eventHistory';
-import {isSeparable, isVoided} from '../helpers/eventPredicates';
+import {isSeparable} from '../helpers/eventPredicates';
 import {
   applyConfirmation,
   applyEdit,
@@ -19,15 +19,6 @@ export function createCorrectionCommands(
   writer: LogWriter,
 ) {
   return {
-    /** Marks this one event "Entered in error". Unlike `undoEvent`, it leaves an implied compression start. */
-    voidEvent(eventId: string) {
-      const event = writer.getEvent(eventId);
-      if (!isVoided(event)) {
-        const voidedAt = createTimestamp(clock.getNowMs());
-        writer.saveEvent({...event, voidedAt}, event);
-      }
-    },
-
     /**
      * Sets `editedAt`, keeps the earlier values in `revisions`, and confirms the
      * event. A changed time fails outside `getEventBounds`.

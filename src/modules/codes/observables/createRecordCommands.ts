@@ -5,12 +5,11 @@ import {createDrugContent, createRhythmContent} from '../helpers/createContent';
 import {getLatestState} from '../helpers/eventHistory';
 import {getEventBounds, validateTime} from '../helpers/timeBounds';
 import type {EventInput, RecordedEvent, Result} from '../types';
-import {getEventKey} from './codeKeys';
 import type {LogContext, LogWriter} from './createLogWriter';
 import type {Recorder} from './createRecorder';
 
 export function createRecordCommands(
-  {clock, repository}: LogContext,
+  {clock}: LogContext,
   writer: LogWriter,
   recorder: Recorder,
 ) {
@@ -71,15 +70,6 @@ export function createRecordCommands(
               time.value,
             ),
           };
-    },
-
-    /** True once the mention with this id is in storage. Check again when `unsavedKeys$` emits. */
-    isMentionSaved(mentionId: string): boolean {
-      const event = writer.findMentionOwner(mentionId);
-      return (
-        event !== undefined &&
-        !repository.unsavedKeys$.value.has(getEventKey(event))
-      );
     },
   };
 }

@@ -1,5 +1,4 @@
 import {createTimestamp} from '@helpers/timestamp';
-import {getLatestState} from '../helpers/eventHistory';
 import {getActiveMentions, isVoided} from '../helpers/eventPredicates';
 import {replaceMentions} from '../helpers/eventUpdates';
 import type {LogEvent, Mention} from '../types';
@@ -69,14 +68,8 @@ export function createUndoCommands({clock}: LogContext, writer: LogWriter) {
      */
     undoEvent,
 
-    /** Applies `undoEvent` to `state.latestEntry`, and returns that entry. */
-    undoLatestEntry(): LogEvent | null {
-      const {latestEntry} = getLatestState(writer.getHistory());
-      if (latestEntry) {
-        undoEvent(latestEntry.id);
-      }
-      return latestEntry;
-    },
+    /** Marks this one event "Entered in error". Unlike `undoEvent`, it leaves an implied compression start. */
+    voidEvent: (eventId: string) => voidEvents([writer.getEvent(eventId)]),
 
     /** Undoes one `RecordedEvent`: a merged mention is retracted and its event stays. */
     undoMention(mentionId: string) {
