@@ -24,6 +24,10 @@ module.exports = async phone => {
   await tapControl('Save');
   await phone.advanceClock(20 * MINUTE_MS);
   await captureState('overdue');
+  await phone.openTab('Codes');
+  await tapControl('Start Code');
+  await phone.waitForText('Cycle 1');
+  await captureState('during-code');
 
   await phone.loadSampleData();
   await openReminders();
